@@ -1,0 +1,36 @@
+export const COMPANION_ERROR_CODES = [
+  'daemonAlreadyRunning',
+  'daemonUnreachable',
+  'internalError',
+  'invalidInput',
+  'notPaired',
+  'pairingFailed',
+  'passwordRefused',
+  'permissionDenied',
+  'portUnavailable',
+  'stateUnreadable',
+  'stateWriteFailed',
+] as const;
+
+export type CompanionErrorCode = (typeof COMPANION_ERROR_CODES)[number];
+
+/** An expected failure. The CLI prints `message` to the owner, so it names the cause and the fix. */
+export class CompanionError extends Error {
+  readonly code: CompanionErrorCode;
+
+  constructor(code: CompanionErrorCode, message: string) {
+    super(message);
+    this.name = 'CompanionError';
+    this.code = code;
+  }
+}
+
+/** Does not use `instanceof Error`, which is false for an error from another realm. */
+export function getErrorMessage(error: unknown): string {
+  return (error as Partial<Error> | undefined)?.message ?? String(error);
+}
+
+/** Returns the `code` of a failed system call, such as `ENOENT`. */
+export function getSystemErrorCode(error: unknown): string | undefined {
+  return (error as NodeJS.ErrnoException | undefined)?.code;
+}
