@@ -1,0 +1,121 @@
+import { existsSync, readFileSync, statSync } from 'node:fs';
+import type { DoctorCheck } from '../platform';
+import {
+  HOTKEY_HELPER_PATH,
+  INSTALL_DIRECTORY,
+  PAM_MODULE_PATH,
+  PASSWORD_HELPER_PATH,
+} from './posixPaths';
+import { runProgram } from './subprocess';
+
+const PASSWORD_SERVICE_PATH = '/etc/pam.d/unlatch';
+const NATIVE_PROGRAM_PATHS = [
+  PAM_MODULE_PATH,
+  PASSWORD_HELPER_PATH,
+  HOTKEY_HELPER_PATH,
+];
+const GROUP_AND_OTHER_ACCESS = 0o077;
+const GROUP_AND_OTHER_WRITE = 0o022;
+
+type Problem = Omit<Extract<DoctorCheck, { fix: string }>, 'name'>;
+
+export function createCheck(
+  name: string,
+  hasPassed: boolean,
+  passedDetail: string,
+  problem: Problem,
+): DoctorCheck {
+  return hasPassed
+    ? { status: 'passed', name, detail: passedDetail }
+    : { name, ...problem };
+}
+
+export function canRunProgram(
+  program: string,
+  programArguments: readonly string[],
+): Promise<boolean> {
+  return runProgram(program, programArguments).then(
+    () => true,
+    () => false,
+  );
+}
+
+/** Returns the lines of the PAM file at `path` whose module type is `type`, in order. */
+export function readPamRules(
+  path: string,
+  type: 'auth' | 'password',
+): string[] {
+  const lines = existsSync(path) ? readFileSync(path, 'utf8').split('\n') : [];
+  const typePattern = new RegExp(`^\\s*-?${type}\\s`, 'i');
+  return lines.filter(line => typePattern.test(line));
+}
+
+/** True if `path` exists and either root does not own it or its mode has a bit of `modeMask`. */
+function isOpenToOtherUsers(path: string, modeMask: number): boolean {
+  if (!existsSync(path)) {
+    return false;
+  }
+  const { uid, mode } = statSync(path);
+  // eslint-disable-next-line no-bitwise
+  return uid !== 0 || (mode & modeMask) !== 0;
+}
+
+function checkInstalledFiles(guidePath: string): DoctorCheck {
+  const missingPaths = [...NATIVE_PROGRAM_PATHS, PASSWORD_SERVICE_PATH].filter(
+    path => !existsSync(path),
+  );
+  return createCheck(
+    'Installed files',
+    missingPaths.length === 0,
+    `In ${INSTALL_DIRECTORY}.`,
+    {
+      status: 'failed',
+      detail: `Missing: ${missingPaths.join(', ')}.`,
+      fix: `Repeat "Build and install" in ${guidePath}.`,
+    },
+  );
+}
+
+function checkProgramPermissions(): DoctorCheck {
+  const writablePaths = [
+    INSTALL_DIRECTORY,
+    ...NATIVE_PROGRAM_PATHS,
+    PASSWORD_SERVICE_PATH,
+  ].filter(path => isOpenToOtherUsers(path, GROUP_AND_OTHER_WRITE));
+  const pathList = writablePaths.join(' ');
+  return createCheck(
+    'Program permissions',
+    writablePaths.length === 0,
+    'Only root can change Unlatch.',
+    {
+      status: 'failed',
+      detail: `Other users can change ${pathList}.`,
+      fix: `sudo chown -R root ${pathList} && sudo chmod -R go-w ${pathList}`,
+    },
+  );
+}
+
+function checkStatePermissions(stateDirectory: string): DoctorCheck {
+  const isPrivate = !isOpenToOtherUsers(stateDirectory, GROUP_AND_OTHER_ACCESS);
+  return createCheck(
+    'Key permissions',
+    isPrivate,
+    `Only root can read ${stateDirectory}.`,
+    {
+      status: 'failed',
+      detail: `Other users can open ${stateDirectory}.`,
+      fix: `sudo chown -R root ${stateDirectory} && sudo chmod -R go= ${stateDirectory}`,
+    },
+  );
+}
+
+export function runFileChecks(
+  stateDirectory: string,
+  guidePath: string,
+): DoctorCheck[] {
+  return [
+    checkInstalledFiles(guidePath),
+    checkProgramPermissions(),
+    checkStatePermissions(stateDirectory),
+  ];
+}
