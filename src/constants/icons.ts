@@ -1,0 +1,38 @@
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
+import type {
+  ConnectionMode,
+  OperatingSystem,
+  RequestKind,
+} from '@unlatch/protocol';
+import type { BiometricSensor } from '../services/keychainService';
+
+export type IconName = MaterialDesignIconsIconName;
+
+export const OS_ICONS: Record<OperatingSystem, IconName> = {
+  windows: 'microsoft-windows',
+  macos: 'apple',
+  linux: 'penguin',
+};
+
+export const MODE_ICONS: Record<ConnectionMode, IconName> = {
+  cloud: 'cloud-outline',
+  wifi: 'wifi',
+};
+
+export const REQUEST_KIND_ICONS: Record<RequestKind, IconName> = {
+  login: 'login',
+  lock: 'monitor-lock',
+  uac: 'shield-account-outline',
+  sudo: 'console',
+  polkit: 'shield-key-outline',
+  ssh: 'server-outline',
+  sysperm: 'shield-lock-outline',
+};
+
+export const SENSOR_ICONS: Record<BiometricSensor, IconName> = {
+  faceId: 'face-recognition',
+  face: 'face-recognition',
+  touchId: 'fingerprint',
+  fingerprint: 'fingerprint',
+  generic: 'fingerprint',
+};
