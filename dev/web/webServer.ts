@@ -1,13 +1,14 @@
 import express from 'express';
 import { createConnectMiddleware } from 'metro';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { createWebMetroConfig } from './metroConfig';
+import { createWebMetroConfig, PROJECT_ROOT } from './metroConfig';
 
 const HOST = '127.0.0.1';
-const STYLES_DIRECTORY = path.join(__dirname, 'styles');
+const BASE_STYLESHEET_FILE = 'dev/web/base.css';
 const ICON_FONT_DIRECTORY = path.dirname(
   require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 );
@@ -16,8 +17,8 @@ export interface WebPage {
   urlPath: string;
   /** Relative to the project root, without the extension. It renders into `#root`. */
   entryModule: string;
-  /** File names in dev/web/styles, in addition to base.css. */
-  stylesheets?: string[];
+  /** Relative to the project root. */
+  stylesheetFiles?: string[];
 }
 
 export interface WebServer {
@@ -34,16 +35,17 @@ function getBundlePath(page: WebPage): string {
 }
 
 function renderPageHtml(page: WebPage): string {
-  const links = ['base.css', ...(page.stylesheets ?? [])].map(
-    fileName => `<link rel="stylesheet" href="/styles/${fileName}">`,
-  );
+  const stylesheets = [
+    BASE_STYLESHEET_FILE,
+    ...(page.stylesheetFiles ?? []),
+  ].map(file => readFileSync(path.join(PROJECT_ROOT, file), 'utf8'));
   return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
 <title>Unlatch</title>
 <link rel="icon" href="data:,">
-${links.join('\n')}
+<style>${stylesheets.join('\n')}</style>
 <div id="root"></div>
 <script src="${getBundlePath(page)}"></script>
 </html>`;
@@ -70,7 +72,6 @@ export async function startWebServer(
       response.send(renderPageHtml(page));
     });
   }
-  app.use('/styles', express.static(STYLES_DIRECTORY));
   app.use('/fonts', express.static(ICON_FONT_DIRECTORY));
   app.use(metro.middleware);
 
