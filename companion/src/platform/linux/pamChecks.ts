@@ -1,27 +1,14 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { DoctorCheck } from '../platform';
-import { createCheck, readPamRules } from '../posix/posixChecks';
-import { PAM_MODULE_PATH } from '../posix/posixPaths';
+import { hasUnlatchAuthRules, hasUnlatchPasswordRule } from '../posix/pamFiles';
+import { createCheck } from '../posix/posixChecks';
 
 /** Debian has the first; Arch has the second; Fedora has the second and the third. */
 const SHARED_AUTH_FILES = ['common-auth', 'system-auth', 'password-auth'];
 const PASSWORD_FILES = ['common-password', 'system-auth', 'postlogin'];
 
 const FIX = 'Follow "Turn it on" in docs/linux.md.';
-
-/** The first rule jumps over the next two, so all three must be adjacent and in order. */
-function hasUnlatchAuthRules(path: string): boolean {
-  const rules = readPamRules(path, 'auth');
-  const firstIndex = rules.findIndex(rule => rule.includes(PAM_MODULE_PATH));
-  const [, verifyRule = '', discardRule = ''] = rules.slice(firstIndex);
-  return (
-    firstIndex >= 0 &&
-    verifyRule.includes('use_first_pass') &&
-    discardRule.includes(PAM_MODULE_PATH) &&
-    discardRule.includes('discard_password')
-  );
-}
 
 function checkAuthRules(pamDirectory: string): DoctorCheck {
   const paths = SHARED_AUTH_FILES.map(name => join(pamDirectory, name)).filter(
@@ -44,9 +31,9 @@ function checkAuthRules(pamDirectory: string): DoctorCheck {
 }
 
 function checkPasswordRule(pamDirectory: string): DoctorCheck {
-  const hasRule = PASSWORD_FILES.flatMap(name =>
-    readPamRules(join(pamDirectory, name), 'password'),
-  ).some(rule => rule.includes(PAM_MODULE_PATH));
+  const hasRule = PASSWORD_FILES.some(name =>
+    hasUnlatchPasswordRule(join(pamDirectory, name)),
+  );
   return createCheck(
     'Password changes',
     hasRule,

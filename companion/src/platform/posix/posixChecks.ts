@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import type { DoctorCheck } from '../platform';
 import {
   HOTKEY_HELPER_PATH,
@@ -38,16 +38,6 @@ export function canRunProgram(
     () => true,
     () => false,
   );
-}
-
-/** Returns the lines of the PAM file at `path` whose module type is `type`, in order. */
-export function readPamRules(
-  path: string,
-  type: 'auth' | 'password',
-): string[] {
-  const lines = existsSync(path) ? readFileSync(path, 'utf8').split('\n') : [];
-  const typePattern = new RegExp(`^\\s*-?${type}\\s`, 'i');
-  return lines.filter(line => typePattern.test(line));
 }
 
 /** True if `path` exists and either root does not own it or its mode has a bit of `modeMask`. */

@@ -1,0 +1,22 @@
+/* The PAM services that may raise a request. Any other, such as sshd or su, never does. */
+#pragma once
+
+enum trigger {
+  /* The owner has just run a command, so the request is raised at once. */
+  TRIGGER_IMMEDIATE,
+  /*
+   * The program may start PAM as soon as the screen locks, or only after a password was typed.
+   * The module therefore prompts first, and raises the request for an empty password.
+   */
+  TRIGGER_EMPTY_PASSWORD,
+};
+
+struct service_policy {
+  /* The `kind` field of the request. */
+  const char *kind;
+  enum trigger trigger;
+  int result_timeout_ms;
+};
+
+/* Returns NULL if `service_name` is not supported. */
+const struct service_policy *find_service_policy(const char *service_name);

@@ -1,0 +1,10 @@
+/* Keeps the password that the daemon stores for PAM_USER consistent with the OS. */
+#pragma once
+
+#include "pam_handle.h"
+
+/* Disables the stored password, so that it is not tried again. */
+void report_rejected_password(pam_handle_t *pamh);
+
+/* Replaces the stored password with PAM_AUTHTOK, which the daemon verifies first. */
+bool update_stored_password(pam_handle_t *pamh);
