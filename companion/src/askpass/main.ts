@@ -1,0 +1,53 @@
+/** The SSH_ASKPASS program: ssh passes a prompt as the argument and reads the answer from stdout. */
+import { requestPassword } from './requestPassword';
+import { isHostKeyPrompt, parsePasswordPrompt } from './sshPrompt';
+import { openTerminal, type Terminal } from './terminal';
+
+async function answerQuestion(
+  prompt: string,
+  terminal: Terminal | null,
+): Promise<string | null> {
+  const host = parsePasswordPrompt(prompt);
+  if (host !== null) {
+    // ssh has no fallback of its own, so any failure must lead to the terminal prompt.
+    const password = await requestPassword(host, terminal).catch(() => null);
+    if (password !== null) {
+      return password;
+    }
+  }
+  return (
+    terminal?.readLine(prompt, { isEchoed: isHostKeyPrompt(prompt) }) ?? null
+  );
+}
+
+/** ssh takes an empty answer as consent, so anything but yes must be a failure. */
+async function answerConfirmation(
+  prompt: string,
+  terminal: Terminal | null,
+): Promise<string | null> {
+  const line = await terminal?.readLine(`${prompt} (yes/no) `, {
+    isEchoed: true,
+  });
+  return /^\s*y(es)?\s*$/i.test(line ?? '') ? 'yes' : null;
+}
+
+async function answerPrompt(prompt: string): Promise<string | null> {
+  const terminal = openTerminal();
+  switch (process.env.SSH_ASKPASS_PROMPT) {
+    case 'none':
+      terminal?.writeLine(prompt);
+      return '';
+    case 'confirm':
+      return answerConfirmation(prompt, terminal);
+    default:
+      return answerQuestion(prompt, terminal);
+  }
+}
+
+void answerPrompt(process.argv[2] ?? 'Password: ').then(answer => {
+  if (answer === null) {
+    process.exitCode = 1;
+  } else {
+    process.stdout.write(`${answer}\n`);
+  }
+});
