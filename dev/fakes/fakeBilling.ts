@@ -7,6 +7,7 @@ import type {
   StoreEntitlement,
   StoreReceipt,
 } from '../../src/services/billingService';
+import { createDevReceipt } from '../functions/devReceipt';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PERIOD_DAYS = { trial: 7, monthly: 30, yearly: 365 };
@@ -41,6 +42,8 @@ export class FakeBilling implements BillingService {
   isReachable = true;
   readonly purchasedPlans: PlanId[] = [];
   managementOpenCount = 0;
+  /** Unique, because the server assigns a purchase to one account at a time. */
+  private readonly purchaseId = Math.random().toString(36).slice(2);
   private readonly clock: Clock;
 
   constructor(clock: Clock = systemClock) {
@@ -87,12 +90,11 @@ export class FakeBilling implements BillingService {
     return this.entitlement;
   }
 
-  /** The receipt is `dev:<expiresAt>`, which only the dev receipt verifier accepts. */
   async getReceipt(): Promise<StoreReceipt | null> {
     this.assertReachable();
     const { active, expiresAt } = this.entitlement;
-    return active
-      ? { store: 'appStore', signedTransaction: `dev:${expiresAt}` }
+    return active && expiresAt !== null
+      ? createDevReceipt({ purchaseId: this.purchaseId, expiresAt })
       : null;
   }
 

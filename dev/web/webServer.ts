@@ -26,7 +26,7 @@ export interface WebServer {
   origin: string;
   httpServer: Server;
   /** Bundles every page ahead of its first request. Rejects with Metro's error. */
-  buildPages(): Promise<void>;
+  buildPages(signal?: AbortSignal): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -78,9 +78,9 @@ export async function startWebServer(
   return {
     origin,
     httpServer,
-    async buildPages() {
+    async buildPages(signal) {
       for (const page of pages) {
-        const response = await fetch(origin + getBundlePath(page));
+        const response = await fetch(origin + getBundlePath(page), { signal });
         const body = await response.text();
         if (!response.ok) {
           const { message } = JSON.parse(body) as { message: string };
