@@ -1,0 +1,13 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:configure="app.unlatch.mobile.surfaces.WidgetConfigurationActivity"
+    android:description="@string/widget_description"
+    android:initialLayout="@layout/computer_widget"
+    android:minWidth="130dp"
+    android:minHeight="40dp"
+    android:previewLayout="@layout/computer_widget"
+    android:resizeMode="horizontal"
+    android:targetCellWidth="2"
+    android:targetCellHeight="1"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen"
+    android:widgetFeatures="reconfigurable" />
