@@ -11,13 +11,22 @@ export interface AppTimeouts extends Timeouts {
   wakeTimeoutMs: number;
   /** Time for the app store to report the entitlement. */
   entitlementTimeoutMs: number;
+  /** Time for the relay listener to deliver its first snapshot. */
+  relayConnectTimeoutMs: number;
+  /** Time by which a push may precede its envelope on a connected listener. */
+  pushLeadTimeMs: number;
+  /** Time for `pairOffer` to answer `pairCommit`. */
+  pairOfferTimeoutMs: number;
 }
 
 export const DEFAULT_APP_TIMEOUTS: AppTimeouts = {
   ...DEFAULT_TIMEOUTS,
   connectTimeoutMs: 2_000,
   discoveryTimeoutMs: 3_000,
-  reconnectDelayMs: 3_000,
+  reconnectDelayMs: 2_000,
   wakeTimeoutMs: 90_000,
   entitlementTimeoutMs: 5_000,
+  relayConnectTimeoutMs: 15_000,
+  pushLeadTimeMs: 1_000,
+  pairOfferTimeoutMs: 15_000,
 };

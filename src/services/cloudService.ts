@@ -55,11 +55,8 @@ export interface CloudService {
   ): Promise<void>;
   /** Resolves the `companionId` that published `pairingId`, or null. */
   findPairingOffer(pairingId: string): Promise<string | null>;
-  /** Resolves when the relay has stored `envelope`, and deletes it after 60 s unless `isRetained`. */
-  sendEnvelope(
-    envelope: Envelope,
-    options?: { isRetained: boolean },
-  ): Promise<void>;
+  /** Resolves when the relay has stored `envelope`, and deletes it after 60 s unless it is an `unpair`. */
+  sendEnvelope(envelope: Envelope): Promise<void>;
   /** Resubscribes by itself after a listener error. */
   subscribeToEnvelopes(
     phoneId: string,
