@@ -1,0 +1,187 @@
+import type { CancelTimer } from '@unlatch/protocol';
+import {
+  onSnapshot,
+  terminate,
+  type Firestore,
+  type Query,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import { getRelayErrorCode } from './relayError';
+import type { RelayTiming } from './relayTimeouts';
+
+interface Instance {
+  firestore: Firestore;
+  /** True once the server has responded. Until then, silence may be a slow handshake. */
+  isEstablished: boolean;
+  cancelReconnect?: CancelTimer;
+}
+
+/** A pending operation or a listener. It starts again on each new instance. */
+type Task = (instance: Instance) => void;
+
+export interface QueryObserver {
+  /** Receives only snapshots that are in sync with the server. */
+  onSnapshot(snapshot: QuerySnapshot, isFirstSnapshot: boolean): void;
+  /** Also called while connecting, and briefly while the SDK confirms a deletion. */
+  onOutOfSync(): void;
+}
+
+/**
+ * Runs Firestore operations with a timeout, and restores a lost connection promptly.
+ *
+ * By itself the SDK queues offline writes indefinitely, does not detect a stalled connection, and
+ * backs off for up to a minute. Terminating the instance discards the queue, the connection and the
+ * backoff, so every recovery here replaces the instance.
+ */
+export class FirestoreConnection {
+  private readonly createFirestore: () => Firestore;
+  private readonly timing: RelayTiming;
+  private readonly tasks = new Set<Task>();
+  private readonly abortCallbacks = new Set<() => void>();
+  private instance: Instance | null = null;
+
+  constructor(createFirestore: () => Firestore, timing: RelayTiming) {
+    this.createFirestore = createFirestore;
+    this.timing = timing;
+  }
+
+  /** `operation` runs again after each reconnect, so it must be idempotent. */
+  runOperation<Result>(
+    operation: (firestore: Firestore) => Promise<Result>,
+  ): Promise<Result> {
+    const { clock, timeouts } = this.timing;
+    return new Promise((resolve, reject) => {
+      const firstInstance = this.getInstance();
+      const wasEstablished = firstInstance.isEstablished;
+
+      const runAttempt: Task = async instance => {
+        try {
+          const result = await operation(instance.firestore);
+          instance.isEstablished = true;
+          removeOperation();
+          resolve(result);
+        } catch (error) {
+          if (getRelayErrorCode(error) === 'unreachable') {
+            this.scheduleReconnect(instance, timeouts.reconnectDelayMs);
+          } else {
+            removeOperation();
+            reject(error);
+          }
+        }
+      };
+      const abortOperation = () => {
+        removeOperation();
+        reject(new Error('Firestore operation was aborted'));
+      };
+      const cancelStallTimer = clock.startTimer(timeouts.stallTimeoutMs, () => {
+        if (wasEstablished && firstInstance === this.instance) {
+          this.reconnect();
+        }
+      });
+      const cancelTimeout = clock.startTimer(
+        timeouts.operationTimeoutMs,
+        () => {
+          removeOperation();
+          // Discards the queued write, which the SDK would otherwise deliver late.
+          this.reconnect();
+          reject(
+            new Error(
+              `Firestore operation timed out after ${timeouts.operationTimeoutMs} ms`,
+            ),
+          );
+        },
+      );
+      const removeOperation = () => {
+        cancelStallTimer();
+        cancelTimeout();
+        this.tasks.delete(runAttempt);
+        this.abortCallbacks.delete(abortOperation);
+      };
+
+      this.tasks.add(runAttempt);
+      this.abortCallbacks.add(abortOperation);
+      runAttempt(firstInstance);
+    });
+  }
+
+  /** Returns the function that ends the subscription. */
+  subscribeToQuery(
+    buildQuery: (firestore: Firestore) => Query,
+    observer: QueryObserver,
+  ): () => void {
+    const { reconnectDelayMs, refusalRetryDelayMs } = this.timing.timeouts;
+    let stopListener: (() => void) | undefined;
+
+    const startListener: Task = instance => {
+      let snapshotCount = 0;
+      const handleDisconnect = (retryDelayMs: number) => {
+        this.scheduleReconnect(instance, retryDelayMs);
+        observer.onOutOfSync();
+      };
+      const handleSnapshot = (snapshot: QuerySnapshot) => {
+        // A lost connection does not call the error callback; it only sets `fromCache`.
+        if (snapshot.metadata.fromCache) {
+          handleDisconnect(reconnectDelayMs);
+          return;
+        }
+        snapshotCount += 1;
+        instance.isEstablished = true;
+        instance.cancelReconnect?.();
+        instance.cancelReconnect = undefined;
+        observer.onSnapshot(snapshot, snapshotCount === 1);
+      };
+      stopListener?.();
+      observer.onOutOfSync();
+      stopListener = onSnapshot(
+        buildQuery(instance.firestore),
+        { includeMetadataChanges: true },
+        handleSnapshot,
+        () => handleDisconnect(refusalRetryDelayMs),
+      );
+    };
+
+    this.tasks.add(startListener);
+    startListener(this.getInstance());
+    return () => {
+      this.tasks.delete(startListener);
+      stopListener?.();
+    };
+  }
+
+  /** Moves the listeners and pending operations to a new instance. */
+  reconnect(): void {
+    this.terminateInstance();
+    this.tasks.forEach(startTask => startTask(this.getInstance()));
+  }
+
+  /** Rejects the pending operations and discards their writes. Without listeners, no connection remains. */
+  abortOperations(): void {
+    this.abortCallbacks.forEach(abortOperation => abortOperation());
+    this.reconnect();
+  }
+
+  private getInstance(): Instance {
+    this.instance ??= {
+      firestore: this.createFirestore(),
+      isEstablished: false,
+    };
+    return this.instance;
+  }
+
+  private scheduleReconnect(instance: Instance, delayMs: number): void {
+    if (instance === this.instance) {
+      instance.cancelReconnect ??= this.timing.clock.startTimer(delayMs, () =>
+        this.reconnect(),
+      );
+    }
+  }
+
+  private terminateInstance(): void {
+    if (this.instance !== null) {
+      this.instance.cancelReconnect?.();
+      // A failed shutdown affects only the discarded instance.
+      terminate(this.instance.firestore).catch(() => {});
+      this.instance = null;
+    }
+  }
+}
