@@ -1,0 +1,29 @@
+import type { RequestOf, ResponseOf } from '@unlatch/relay/contract';
+import { getAuth } from 'firebase-admin/auth';
+import { computeEndpointId, issueCustomToken, type Caller } from '../caller';
+import { createInputError } from '../defineCallable';
+import { enforceRateLimit } from '../rateLimits';
+import { redeemSignInCode } from '../signInCodes';
+
+async function findOrCreateUserId(email: string): Promise<string> {
+  const auth = getAuth();
+  const { users } = await auth.getUsers([{ email }]);
+  const user =
+    users[0] ?? (await auth.createUser({ email, emailVerified: true }));
+  return user.uid;
+}
+
+export async function verifySignInCode(
+  { email, code, relaySecret }: RequestOf<'verifySignInCode'>,
+  caller: Caller,
+): Promise<ResponseOf<'verifySignInCode'>> {
+  await enforceRateLimit('verificationsPerNetwork', caller.network);
+  const result = await redeemSignInCode(email, code);
+  if (result !== 'redeemed') {
+    throw createInputError(`code was rejected: ${result}`, { reason: result });
+  }
+  return issueCustomToken('phone', {
+    userId: await findOrCreateUserId(email),
+    endpointId: computeEndpointId(relaySecret),
+  });
+}
