@@ -1,0 +1,45 @@
+import type { Device } from '../../types/device';
+import type { RootState } from '../rootReducer';
+
+/** A device that left Cloud keeps the relay until its companion has received that change. */
+export function selectUsesRelay(state: RootState, device: Device): boolean {
+  return (
+    state.account !== null &&
+    (device.mode === 'cloud' || device.synced.mode === 'cloud')
+  );
+}
+
+/** The companions with which this phone exchanges relay envelopes. */
+export function selectRelayCompanionIds(state: RootState): string[] {
+  const { unconfirmedDevice, pendingUnpairs } = state.outbox;
+  const devices = unconfirmedDevice
+    ? [...state.devices, unconfirmedDevice]
+    : state.devices;
+  return [
+    ...devices
+      .filter(device => selectUsesRelay(state, device))
+      .map(device => device.companionId),
+    ...pendingUnpairs
+      .filter(({ usesRelay }) => usesRelay)
+      .map(({ envelope }) => envelope.to),
+  ];
+}
+
+export function selectHasCloudDevice(state: RootState): boolean {
+  return state.devices.some(device => device.mode === 'cloud');
+}
+
+export function selectIsCloudOffline(state: RootState): boolean {
+  const { network, relayStatus } = state.connections;
+  return (
+    selectHasCloudDevice(state) &&
+    (network.type === 'none' || relayStatus === 'offline')
+  );
+}
+
+export function selectNeedsNotificationPermission(state: RootState): boolean {
+  return (
+    selectHasCloudDevice(state) &&
+    state.app.permissions.notifications !== 'granted'
+  );
+}

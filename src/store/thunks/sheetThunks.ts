@@ -1,0 +1,85 @@
+import type { RootState } from '../rootReducer';
+import { selectDevice } from '../selectors/deviceSelectors';
+import { selectIsEntitled } from '../selectors/entitlementSelectors';
+import {
+  selectRequest,
+  selectShownRequest,
+} from '../selectors/requestSelectors';
+import { requestShown, sheetClosed } from '../slices/sheetSlice';
+import type { AppThunk, AsyncAppThunk } from '../thunkContext';
+import { approveRequest } from './approvalThunks';
+import { refuseUnentitledRequest } from './denialThunks';
+import { requireEntitlement } from './entitlementThunks';
+
+/** `arrival`: the request has just been received. `owner`: the owner asked for it. */
+type OpenTrigger = 'arrival' | 'owner';
+
+/** Nothing replaces a pending request, and only the owner replaces a result. */
+function canReplaceContent(state: RootState, trigger: OpenTrigger): boolean {
+  const shownRequest = selectShownRequest(state);
+  return (
+    !shownRequest || (trigger === 'owner' && shownRequest.state !== 'pending')
+  );
+}
+
+/** The one entry to the sheet for the listener, notifications, system surfaces and Unlock now. */
+export function openRequest(
+  requestId: string,
+  trigger: OpenTrigger,
+): AsyncAppThunk {
+  return async (dispatch, getState, context) => {
+    const isEntitled = await dispatch(
+      requireEntitlement(() => dispatch(refuseUnentitledRequest(requestId))),
+    );
+    const request = selectRequest(getState(), requestId);
+    if (
+      !isEntitled ||
+      !request ||
+      request.failure === 'noEntitlement' ||
+      !canReplaceContent(getState(), trigger)
+    ) {
+      return;
+    }
+    dispatch(requestShown({ id: requestId, deviceId: request.deviceId }));
+
+    const isPromptAllowed =
+      getState().app.isForeground &&
+      context.services.clock.getMonotonicMs() >=
+        context.directUnlockBlockedUntilMs;
+    if (
+      isPromptAllowed &&
+      selectDevice(getState(), request.deviceId)?.directUnlock
+    ) {
+      await dispatch(approveRequest(requestId));
+    }
+  };
+}
+
+/** Moves from a result to the next pending request, which never prompts by itself, or closes the sheet. */
+export function dismissSheet(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const nextEntry = state.sheet.queue[0];
+    if (
+      nextEntry &&
+      selectIsEntitled(state) &&
+      selectShownRequest(state)?.state !== 'pending'
+    ) {
+      dispatch(
+        requestShown({ id: nextEntry.requestId, deviceId: nextEntry.deviceId }),
+      );
+    } else {
+      dispatch(sheetClosed());
+    }
+  };
+}
+
+/** Removes a result from an earlier visit, behind which the next request would wait. */
+export function dismissOutdatedResult(): AppThunk {
+  return (dispatch, getState) => {
+    const shownRequest = selectShownRequest(getState());
+    if (shownRequest && shownRequest.state !== 'pending') {
+      dispatch(dismissSheet());
+    }
+  };
+}
