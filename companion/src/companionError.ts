@@ -1,3 +1,6 @@
+import type { OperatingSystem } from '@unlatch/protocol';
+import { sanitizeText } from './text';
+
 export const COMPANION_ERROR_CODES = [
   'daemonAlreadyRunning',
   'daemonUnreachable',
@@ -23,6 +26,22 @@ export class CompanionError extends Error {
     this.name = 'CompanionError';
     this.code = code;
   }
+}
+
+export function createNotPairedError(user: string): CompanionError {
+  return new CompanionError(
+    'notPaired',
+    `No phone is paired for ${sanitizeText(user)}. Run "unlatch pair" first.`,
+  );
+}
+
+export function createPermissionError(os: OperatingSystem): CompanionError {
+  const method =
+    os === 'windows' ? 'in a terminal opened as administrator' : 'with sudo';
+  return new CompanionError(
+    'permissionDenied',
+    `This needs administrator rights. Run the command again ${method}.`,
+  );
 }
 
 /** Does not use `instanceof Error`, which is false for an error from another realm. */

@@ -10,7 +10,7 @@ import { UNLOCK_FAILURES } from '../core/unlockOutcome';
 
 export const MAX_PASSWORD_BYTES = 1024;
 
-const passwordSchema = z
+export const passwordSchema = z
   .string()
   .min(1, 'must not be empty')
   .refine(
@@ -76,9 +76,9 @@ export const localResponseSchema = z.discriminatedUnion('type', [
   defineMessage('pairingStarted', {
     pairingCode: z.string(),
     uri: z.string(),
-    address: z.string().optional(),
     timeoutMs: integerSchema,
   }),
+  defineMessage('warning', { message: z.string() }),
   defineMessage('confirmationRequired', {
     confirmationCode: z.string(),
     phoneName: z.string(),

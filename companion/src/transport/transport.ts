@@ -47,7 +47,7 @@ export interface RelayTransport extends Transport {
 }
 
 /**
- * Called only while pairing or while a phone uses Cloud. Returns immediately, in the state
- * `connecting`, and loads Firebase with `import()`, so that a Wi-Fi daemon never loads it.
+ * Called only while pairing or while a phone uses Cloud. Returns in the state `connecting`, before
+ * it invokes any callback, and loads Firebase with `import()`, so that a Wi-Fi daemon never does.
  */
 export type ConnectRelay = (options: RelayOptions) => RelayTransport;

@@ -1,0 +1,206 @@
+import type { Pairing } from '../../state/companionState';
+import type { Transport } from '../../transport/transport';
+import { findUsableCredential } from '../credentials';
+import type { CompanionContext } from '../dependencies';
+import type { PairingRepository } from '../pairingRepository';
+import type { UnlockFailure, UnlockResult } from '../unlockOutcome';
+import { CancellationWatcher } from './cancellationWatcher';
+import type { OutcomeCache } from './outcomeCache';
+import { PendingUnlock, type UnlockParameters } from './pendingUnlock';
+import { PhoneRequest } from './phoneRequest';
+
+export interface UnlockHandle {
+  /** False if no phone was asked; `result` is then already resolved. */
+  isRaised: boolean;
+  /** Never rejects. */
+  result: Promise<UnlockResult>;
+  /** Has no effect once the unlock has ended. */
+  cancel(): void;
+}
+
+/** Leaves out `command`, which may contain a secret. */
+function getLogFields({ kind, user, host, remoteHost }: UnlockParameters) {
+  return { kind, user, host, remoteHost };
+}
+
+/** Raises unlocks on each phone that holds the password, and ends each of them exactly once. */
+export class UnlockCoordinator {
+  private readonly unlocks = new Set<PendingUnlock>();
+  private readonly requestsById = new Map<string, PhoneRequest>();
+  private readonly cooldownEndMsByUser = new Map<string, number>();
+  private readonly cancellationWatcher: CancellationWatcher;
+
+  constructor(
+    private readonly context: CompanionContext,
+    private readonly repository: PairingRepository,
+    private readonly outcomeCache: OutcomeCache,
+    private readonly listTransports: (pairing: Pairing) => Transport[],
+  ) {
+    this.cancellationWatcher = new CancellationWatcher(context.platform, () =>
+      this.cancelAllUnlocks(),
+    );
+  }
+
+  getPendingUnlockCount(): number {
+    return this.unlocks.size;
+  }
+
+  findRequest(reqId: string): PhoneRequest | undefined {
+    return this.requestsById.get(reqId);
+  }
+
+  listPhoneRequests(phoneId: string): PhoneRequest[] {
+    return this.listRequests().filter(request => request.phoneId === phoneId);
+  }
+
+  requestUnlock(parameters: UnlockParameters): UnlockHandle {
+    const pairings = this.repository.listUserPairings(parameters.user);
+    const refusal = this.findRefusal(parameters, pairings);
+    if (refusal !== null) {
+      return this.refuseUnlock(parameters, refusal);
+    }
+    const unlock: PendingUnlock = new PendingUnlock(
+      this.context,
+      parameters,
+      () => this.endUnlock(unlock, { outcome: 'expired' }),
+    );
+    this.unlocks.add(unlock);
+    for (const pairing of pairings) {
+      this.raiseRequest(unlock, pairing);
+    }
+    this.context.logger.logEvent('unlockRequested', getLogFields(parameters));
+    this.cancellationWatcher.setActive(true);
+    this.context.events.emit('unlockStart');
+    return {
+      isRaised: true,
+      result: unlock.result,
+      cancel: () => this.endUnlock(unlock, { outcome: 'cancelled' }),
+    };
+  }
+
+  resendRequests(phoneId: string, transport: Transport): void {
+    for (const request of this.listPhoneRequests(phoneId)) {
+      request.sendRequest([transport]);
+    }
+  }
+
+  /** An approval or Deny ends the whole unlock; any other result does so only for its last request. */
+  endRequest(request: PhoneRequest, result: UnlockResult): void {
+    const { clock, floodLimits, platform } = this.context;
+    const { unlock, pairing } = request;
+    this.removeRequest(request, result);
+    if (result.outcome === 'denied') {
+      this.cooldownEndMsByUser.set(
+        platform.normalizeUser(pairing.user),
+        clock.getMonotonicMs() + floodLimits.denialCooldownMs,
+      );
+    }
+    const isDecision = ['approved', 'denied'].includes(result.outcome);
+    if (isDecision || this.listUnlockRequests(unlock).length === 0) {
+      this.endUnlock(unlock, result, pairing.phoneName);
+    }
+  }
+
+  /** `phoneName` names the phone whose request caused `result`. */
+  endUnlock(unlock: PendingUnlock, result: UnlockResult, phoneName?: string) {
+    if (!this.unlocks.delete(unlock)) {
+      return;
+    }
+    unlock.resolveResult(result);
+    for (const request of this.listUnlockRequests(unlock)) {
+      if (result.outcome === 'expired') {
+        this.removeRequest(request, result);
+      } else {
+        this.removeRequest(request, { outcome: 'cancelled' });
+        request.sendCancellation(this.listTransports(request.pairing));
+      }
+    }
+    this.context.logger.logEvent('unlockEnded', {
+      ...getLogFields(unlock.parameters),
+      outcome: result.outcome,
+      phoneName,
+    });
+    this.cancellationWatcher.setActive(this.unlocks.size > 0);
+    this.context.events.emit(
+      'unlockEnd',
+      unlock.parameters.kind,
+      result.outcome,
+    );
+  }
+
+  cancelPhoneRequests(phoneId: string): void {
+    for (const request of this.listPhoneRequests(phoneId)) {
+      request.sendCancellation(this.listTransports(request.pairing));
+      this.endRequest(request, { outcome: 'cancelled' });
+    }
+  }
+
+  cancelAllUnlocks(): void {
+    for (const unlock of this.unlocks) {
+      this.endUnlock(unlock, { outcome: 'cancelled' });
+    }
+  }
+
+  private findRefusal(
+    parameters: UnlockParameters,
+    pairings: Pairing[],
+  ): UnlockFailure | null {
+    if (pairings.some(pairing => findUsableCredential(pairing, parameters))) {
+      return this.isRateLimited(parameters) ? 'rateLimited' : null;
+    }
+    const isStale =
+      parameters.kind !== 'ssh' &&
+      pairings.some(pairing => pairing.isPasswordStale);
+    return isStale ? 'stalePassword' : 'noCredential';
+  }
+
+  private isRateLimited(parameters: UnlockParameters): boolean {
+    const { clock, floodLimits, platform } = this.context;
+    const user = platform.normalizeUser(parameters.user);
+    const pendingCount = [...this.unlocks].filter(
+      unlock => platform.normalizeUser(unlock.parameters.user) === user,
+    ).length;
+    const cooldownEndMs = this.cooldownEndMsByUser.get(user) ?? -Infinity;
+    const isInCooldown =
+      !parameters.isCooldownExempt && clock.getMonotonicMs() < cooldownEndMs;
+    return isInCooldown || pendingCount >= floodLimits.maxPendingUnlockCount;
+  }
+
+  private refuseUnlock(
+    parameters: UnlockParameters,
+    outcome: UnlockFailure,
+  ): UnlockHandle {
+    // `noCredential` is not logged: its `user` may be a password typed into the wrong field.
+    if (outcome !== 'noCredential') {
+      const fields = { ...getLogFields(parameters), outcome };
+      this.context.logger.logEvent('unlockRefused', fields);
+    }
+    const result = Promise.resolve({ outcome });
+    return { isRaised: false, result, cancel: () => {} };
+  }
+
+  private raiseRequest(unlock: PendingUnlock, pairing: Pairing): void {
+    const credential = findUsableCredential(pairing, unlock.parameters);
+    if (credential !== null) {
+      const { host } = credential;
+      const request = new PhoneRequest(this.context, unlock, pairing, host);
+      this.requestsById.set(request.reqId, request);
+      request.sendRequest(this.listTransports(pairing));
+    }
+  }
+
+  private removeRequest(request: PhoneRequest, { outcome }: UnlockResult) {
+    const { reqId, phoneId, nonce } = request;
+    this.requestsById.delete(reqId);
+    this.outcomeCache.addOutcome(reqId, { phoneId, nonce, outcome });
+    request.discardPrivateKey();
+  }
+
+  private listRequests(): PhoneRequest[] {
+    return [...this.requestsById.values()];
+  }
+
+  private listUnlockRequests(unlock: PendingUnlock): PhoneRequest[] {
+    return this.listRequests().filter(request => request.unlock === unlock);
+  }
+}

@@ -1,0 +1,51 @@
+import { getErrorMessage } from '../companionError';
+import type { Logger } from '../log/logger';
+import type { Advertiser, AdvertiserOptions, Network } from './network';
+
+export type AdvertisementStatus =
+  | { state: 'disabled' | 'starting' | 'advertising' }
+  | { state: 'failed'; reason: string };
+
+/** Starts the advertiser in the background: mDNS probing takes about a second, and unlocks work without it. */
+export class Advertisement {
+  private status: AdvertisementStatus = { state: 'disabled' };
+  private advertiser: Advertiser | null = null;
+  private pairingId: string | null = null;
+  private readonly startup: Promise<void>;
+
+  constructor(network: Network, options: AdvertiserOptions, logger: Logger) {
+    this.startup = this.startAdvertiser(network, options).catch(error => {
+      const reason = getErrorMessage(error);
+      this.status = { state: 'failed', reason };
+      logger.logEvent('mdnsFailed', { error: reason });
+    });
+  }
+
+  getStatus(): AdvertisementStatus {
+    return this.status;
+  }
+
+  setPairingId(pairingId: string | null): void {
+    this.pairingId = pairingId;
+    this.advertiser?.setPairingId(pairingId);
+  }
+
+  async close(): Promise<void> {
+    await this.startup;
+    const { advertiser } = this;
+    this.advertiser = null;
+    await advertiser?.close();
+  }
+
+  private async startAdvertiser(network: Network, options: AdvertiserOptions) {
+    if (network.startAdvertiser === null) {
+      return;
+    }
+    this.status = { state: 'starting' };
+    this.advertiser = await network.startAdvertiser(options);
+    this.status = { state: 'advertising' };
+    if (this.pairingId !== null) {
+      this.advertiser.setPairingId(this.pairingId);
+    }
+  }
+}
