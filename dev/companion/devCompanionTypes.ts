@@ -111,6 +111,8 @@ export interface DevCompanion {
   setLocked(isLocked: boolean): void;
   pressCancelHotkey(): void;
   suspendComputer(): void;
+  /** Makes the OS accept only `password`, without telling the daemon. At first it accepts any. */
+  changeAccountPassword(password: string): void;
   /** Stores the login password again, which clears `isPasswordStale`. */
   setPassword(password: string): Promise<void>;
   setSshPassword(host: string, password: string): void;

@@ -1,0 +1,33 @@
+import { DEFAULT_TIMEOUTS, systemClock } from '@unlatch/protocol';
+import { startDaemon } from '../../daemon';
+import { createDeferred } from '../../deferred';
+import { nodeCrypto } from '../../nodeCrypto';
+import type { CliContext } from '../cliContext';
+
+/** Uses neither standard input nor standard output, which carry the local clients on Windows. */
+export async function runDaemonCommand(
+  { platform, stateDirectory, loadConnectivity }: CliContext,
+  port: number,
+): Promise<void> {
+  const shutdownRequest = createDeferred();
+  const onShutdownRequest = () => shutdownRequest.resolve();
+  process.once('SIGINT', onShutdownRequest);
+  process.once('SIGTERM', onShutdownRequest);
+
+  const daemon = await startDaemon({
+    ...(await loadConnectivity()),
+    platform,
+    crypto: nodeCrypto,
+    clock: systemClock,
+    timeouts: DEFAULT_TIMEOUTS,
+    stateDirectory,
+    port,
+    onShutdownRequest,
+  });
+  console.error(`Unlatch is listening on port ${daemon.lanPort}.`);
+
+  await shutdownRequest.promise;
+  await daemon.stop();
+  // Firebase's gRPC channel can keep the event loop alive after the relay has closed.
+  process.exit();
+}
