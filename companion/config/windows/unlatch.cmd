@@ -1,0 +1,1 @@
+@"%ProgramW6432%\Unlatch\node.exe" "%ProgramW6432%\Unlatch\unlatch.js" %*
