@@ -9,7 +9,7 @@ import { loadAuthPersistence } from './loadAuthPersistence';
 import { createNativeBillingService } from './nativeBillingService';
 import { nativeClock } from './nativeClock';
 import { nativeCrypto } from './nativeCrypto';
-import { nativeDiscoveryService } from './nativeDiscoveryService';
+import { createNativeDiscoveryService } from './nativeDiscoveryService';
 import { createNativeNetworkService } from './nativeNetworkService';
 import { nativePermissionService } from './nativePermissionService';
 import { nativePhoneService } from './nativePhoneService';
@@ -33,7 +33,7 @@ export function createNativeServices(): AppServices {
     billing: createNativeBillingService(() => deploymentConfig.getProductIds()),
     clock: nativeClock,
     crypto: nativeCrypto,
-    discovery: nativeDiscoveryService,
+    discovery: createNativeDiscoveryService(nativeClock),
     keychain,
     network: createNativeNetworkService(),
     permissions: nativePermissionService,

@@ -3,11 +3,22 @@ import {
   MAX_ADDRESS_COUNT,
   MDNS_SERVICE_TYPE,
   portSchema,
+  type CancelTimer,
+  type Clock,
 } from '@unlatch/protocol';
 import ipaddr from 'ipaddr.js';
-import Zeroconf from 'react-native-zeroconf';
+import Zeroconf, { type Service } from 'react-native-zeroconf';
 import { z } from 'zod';
-import type { DiscoveryService } from '../discoveryService';
+import type {
+  DiscoveredCompanion,
+  DiscoveryService,
+} from '../discoveryService';
+
+type CompanionListener = (companion: DiscoveredCompanion) => void;
+
+const IDLE_TIMEOUT_MS = 5_000;
+/** A browse restarts an older scan, which may have failed or missed a TXT record change. */
+const MAX_SCAN_AGE_MS = 10_000;
 
 const recordSchema = z.object({
   addresses: z.array(z.string()),
@@ -22,40 +33,69 @@ function isConnectableAddress(address: string): boolean {
     : ipaddr.IPv4.isValidFourPartDecimal(address);
 }
 
-/** Each Zeroconf instance runs an independent native scan. */
-export const nativeDiscoveryService: DiscoveryService = {
-  browseCompanions(listener) {
-    const zeroconf = new Zeroconf();
-    zeroconf.on('resolved', service => {
-      const { data: record } = recordSchema.safeParse(service);
-      if (record) {
-        listener({
-          companionId: record.txt.id,
-          pairingId: record.txt.pairingId,
-          addresses: record.addresses
-            .filter(isConnectableAddress)
-            .slice(0, MAX_ADDRESS_COUNT),
-          lanPort: record.port,
-        });
-      }
+/** Ignores a `service` that is unresolved or is not a companion's record. */
+function reportService(service: Service, listener: CompanionListener): void {
+  const { data: record } = recordSchema.safeParse(service);
+  if (record) {
+    listener({
+      companionId: record.txt.id,
+      pairingId: record.txt.pairingId,
+      addresses: record.addresses
+        .filter(isConnectableAddress)
+        .slice(0, MAX_ADDRESS_COUNT),
+      lanPort: record.port,
     });
-    zeroconf.scan({ type: MDNS_SERVICE_TYPE });
-    return () => {
-      zeroconf.stop();
-      zeroconf.removeDeviceListeners();
-    };
-  },
+  }
+}
 
-  async checkLocalNetworkAccess() {
-    const zeroconf = new Zeroconf();
-    try {
-      return await zeroconf.checkLocalNetworkAccess({
-        type: MDNS_SERVICE_TYPE,
-      });
-    } catch {
-      return 'unknown';
-    } finally {
-      zeroconf.removeDeviceListeners();
+/** Overlapping and consecutive browses share one native scan. */
+export function createNativeDiscoveryService(clock: Clock): DiscoveryService {
+  const zeroconf = new Zeroconf();
+  const listeners = new Set<CompanionListener>();
+  let scanExpiryMs = -Infinity;
+  let cancelIdleTimer: CancelTimer | undefined;
+
+  zeroconf.on('resolved', service => {
+    listeners.forEach(listener => reportService(service, listener));
+  });
+
+  function stopScan(): void {
+    scanExpiryMs = -Infinity;
+    zeroconf.stop();
+  }
+
+  function ensureFreshScan(): void {
+    cancelIdleTimer?.();
+    if (clock.getMonotonicMs() >= scanExpiryMs) {
+      scanExpiryMs = clock.getMonotonicMs() + MAX_SCAN_AGE_MS;
+      zeroconf.scan({ type: MDNS_SERVICE_TYPE });
     }
-  },
-};
+  }
+
+  function reportCachedServices(listener: CompanionListener): void {
+    for (const service of Object.values(zeroconf.getServices())) {
+      if (listeners.has(listener)) {
+        reportService(service, listener);
+      }
+    }
+  }
+
+  return {
+    browseCompanions(listener) {
+      ensureFreshScan();
+      listeners.add(listener);
+      queueMicrotask(() => reportCachedServices(listener));
+      return () => {
+        const wasSubscribed = listeners.delete(listener);
+        if (wasSubscribed && listeners.size === 0) {
+          cancelIdleTimer = clock.startTimer(IDLE_TIMEOUT_MS, stopScan);
+        }
+      };
+    },
+
+    checkLocalNetworkAccess: () =>
+      zeroconf
+        .checkLocalNetworkAccess({ type: MDNS_SERVICE_TYPE })
+        .catch(() => 'unknown' as const),
+  };
+}
