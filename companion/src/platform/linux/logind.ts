@@ -1,5 +1,5 @@
 import type { LockedSession, StopWatching } from '../platform';
-import { runProgram, watchProgramOutput } from '../posix/subprocess';
+import { runProgram, watchProgramOutput } from '../subprocess';
 
 /** The bus resolves `sender` to the name's owner, so another process cannot forge the signal. */
 const SLEEP_SIGNAL_MATCH =

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { runProgram } from '../posix/subprocess';
+import { runProgram } from '../subprocess';
 
 const consoleSessionsSchema = z.array(
   z.object({

@@ -1,7 +1,7 @@
 import { CompanionError } from '../../companionError';
 import type { Platform } from '../platform';
 import { posixPlatform } from '../posix/posixPlatform';
-import { runProgram } from '../posix/subprocess';
+import { runProgram } from '../subprocess';
 import { hasLockedSession, readConsoleSessions } from './consoleSessions';
 import { runMacosChecks } from './macosChecks';
 

@@ -1,6 +1,6 @@
 import { userInfo } from 'node:os';
 import { CompanionError } from '../../companionError';
-import { runProgram } from './subprocess';
+import { runProgram } from '../subprocess';
 
 /** `id` asks the name service, so it also finds directory accounts. */
 async function queryAccount(idOption: string, user: string): Promise<string> {

@@ -1,7 +1,7 @@
 import { CompanionError, getErrorMessage } from '../../companionError';
 import type { PasswordVerification } from '../platform';
 import { PASSWORD_HELPER_PATH } from './posixPaths';
-import { runProgram } from './subprocess';
+import { runProgram } from '../subprocess';
 
 /** Checks `password` with the PAM service `unlatch`, through companion/pam/helpers/verify_password.c. */
 export async function verifyPassword(

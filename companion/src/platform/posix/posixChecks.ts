@@ -6,7 +6,7 @@ import {
   PAM_MODULE_PATH,
   PASSWORD_HELPER_PATH,
 } from './posixPaths';
-import { runProgram } from './subprocess';
+import { runProgram } from '../subprocess';
 
 const PASSWORD_SERVICE_PATH = '/etc/pam.d/unlatch';
 const NATIVE_PROGRAM_PATHS = [

@@ -5,7 +5,7 @@ import { DEFAULT_STATE_DIRECTORY, HOTKEY_HELPER_PATH } from './posixPaths';
 import { connectToDaemon } from './socketClient';
 import { listenForLocalClients } from './socketServer';
 import { prepareStateDirectory } from './stateDirectory';
-import { watchProgramOutput } from './subprocess';
+import { watchProgramOutput } from '../subprocess';
 
 /** The members of Platform that Linux and macOS share. */
 export const posixPlatform = {
