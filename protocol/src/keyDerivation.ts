@@ -28,7 +28,7 @@ export function deriveKey(
 
 /** Returns the `phoneId` or `companionId` that only the holder of `relaySecret` can claim. */
 export function deriveEndpointId(
-  crypto: CryptoPrimitives,
+  crypto: Pick<CryptoPrimitives, 'computeSha256'>,
   relaySecret: Uint8Array,
 ): string {
   return encodeHex(crypto.computeSha256(relaySecret).subarray(0, ID_BYTES));

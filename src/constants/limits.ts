@@ -3,4 +3,3 @@ export const MAX_HISTORY_LENGTH = 200;
 export const MAX_CRASH_REPORT_COUNT = 20;
 export const MAX_PENDING_UNPAIR_COUNT = 20;
 export const MAX_ENTITLEMENT_CACHE_AGE_MS = 72 * 60 * 60 * 1000;
-export const SIGN_IN_CODE_LENGTH = 6;

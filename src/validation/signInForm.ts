@@ -1,18 +1,22 @@
+import { emailSchema, signInCodeSchema } from '@unlatch/relay/contract';
 import { z } from 'zod';
-import { SIGN_IN_CODE_LENGTH } from '../constants/limits';
-import { requiredTextSchema, type ValidationCode } from './fieldSchemas';
+import {
+  rejectInput,
+  requiredTextSchema,
+  type ValidationCode,
+} from './fieldSchemas';
+
+/** Applies the server's `schema` to a form field, and reports any of its issues as `code`. */
+function createFieldSchema(schema: z.ZodType<string>, code: ValidationCode) {
+  return requiredTextSchema.transform(
+    (text, context) =>
+      schema.safeParse(text).data ?? rejectInput(context, code),
+  );
+}
 
 export const emailFormSchema = z.object({
-  email: requiredTextSchema
-    .toLowerCase()
-    .pipe(z.email('emailInvalid' satisfies ValidationCode)),
+  email: createFieldSchema(emailSchema, 'emailInvalid'),
 });
-
 export const signInCodeFormSchema = z.object({
-  code: requiredTextSchema
-    .transform(text => text.replace(/[\s-]/g, ''))
-    .refine(
-      code => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code),
-      'signInCodeInvalid' satisfies ValidationCode,
-    ),
+  code: createFieldSchema(signInCodeSchema, 'signInCodeInvalid'),
 });

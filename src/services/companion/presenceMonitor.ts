@@ -74,10 +74,12 @@ export class PresenceMonitor {
     }
   }
 
-  /** Replaces the local connection, which a network change leaves silently dead. */
-  reconnectLan(): void {
+  /** Discards the results and the local connection, which may be silently dead, and probes again. */
+  restartProbes(): void {
     this.client.disconnectLan();
-    this.presenceByChannel.wifi = 'checking';
+    this.presenceByChannel = { wifi: 'checking', cloud: 'checking' };
+    this.nextRelayProbeMs = 0;
+    this.relayPoller.setEnabled(false);
     this.publishPresence();
     this.lanPoller.restartIfEnabled();
   }

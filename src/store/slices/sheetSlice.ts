@@ -83,6 +83,14 @@ export const sheetSlice = createSlice({
         }
       }
     },
+    requestsDequeued(sheet, { payload: requestIds }: PayloadAction<string[]>) {
+      sheet.queue = sheet.queue.filter(
+        entry => !requestIds.includes(entry.requestId),
+      );
+      if (sheet.content && requestIds.includes(sheet.content.requestId)) {
+        sheet.content = null;
+      }
+    },
     sheetClosed(sheet) {
       sheet.content = null;
     },
@@ -120,5 +128,6 @@ export const {
   lookupStarted,
   lookupFailed,
   deadlineCorrected,
+  requestsDequeued,
   sheetClosed,
 } = sheetSlice.actions;

@@ -5,7 +5,11 @@ import {
   selectRequest,
   selectShownRequest,
 } from '../selectors/requestSelectors';
-import { requestShown, sheetClosed } from '../slices/sheetSlice';
+import {
+  requestsDequeued,
+  requestShown,
+  sheetClosed,
+} from '../slices/sheetSlice';
 import type { AppThunk, AsyncAppThunk } from '../thunkContext';
 import { approveRequest } from './approvalThunks';
 import { refuseUnentitledRequest } from './denialThunks';
@@ -14,8 +18,12 @@ import { requireEntitlement } from './entitlementThunks';
 /** `arrival`: the request has just been received. `owner`: the owner asked for it. */
 type OpenTrigger = 'arrival' | 'owner';
 
-/** Nothing replaces a pending request, and only the owner replaces a result. */
+/** Nothing replaces a pending request, and only the owner replaces a result or a lookup in progress. */
 function canReplaceContent(state: RootState, trigger: OpenTrigger): boolean {
+  const { content } = state.sheet;
+  if (content?.type === 'lookup') {
+    return trigger === 'owner' || content.status !== 'loading';
+  }
   const shownRequest = selectShownRequest(state);
   return (
     !shownRequest || (trigger === 'owner' && shownRequest.state !== 'pending')
@@ -81,5 +89,21 @@ export function dismissOutdatedResult(): AppThunk {
     if (shownRequest && shownRequest.state !== 'pending') {
       dispatch(dismissSheet());
     }
+  };
+}
+
+/**
+ * Empties the sheet for the background, in which a cancellation would be missed. Both
+ * transports deliver the requests that are still pending again in the foreground.
+ */
+export function suspendSheet(): AppThunk {
+  return (dispatch, getState) => {
+    const idleRequestIds = getState()
+      .sheet.queue.map(entry => entry.requestId)
+      .filter(
+        requestId => selectRequest(getState(), requestId)?.phase === 'waiting',
+      );
+    dispatch(requestsDequeued(idleRequestIds));
+    dispatch(dismissOutdatedResult());
   };
 }

@@ -17,7 +17,7 @@ import { observeState } from './observerThunks';
 import { refreshPhoneStatus } from './phoneStatusThunks';
 import { rescheduleExpiries } from './requestStatusThunks';
 import { saveState } from './saveThunks';
-import { dismissOutdatedResult } from './sheetThunks';
+import { suspendSheet } from './sheetThunks';
 
 const selectSurfaceSnapshot = createSelector(
   [(state: RootState) => state.devices, selectDefaultDeviceId],
@@ -42,7 +42,7 @@ function handleForegroundChange(isForeground: boolean): AppThunk {
       void dispatch(refreshEntitlement());
     } else {
       dispatch(foregroundChanged(false));
-      dispatch(dismissOutdatedResult());
+      dispatch(suspendSheet());
       dispatch(checkCachedEntitlement());
       void dispatch(saveState());
     }
@@ -61,7 +61,7 @@ function handleNetworkChange(
       (network.type !== previousNetwork.type ||
         network.ipAddress !== previousNetwork.ipAddress)
     ) {
-      linksByDeviceId.forEach(({ monitor }) => monitor.reconnectLan());
+      linksByDeviceId.forEach(({ monitor }) => monitor.restartProbes());
       void checkSuccess(relay.reconnect());
     }
   };

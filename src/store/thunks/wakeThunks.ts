@@ -85,7 +85,7 @@ function sendAndAwaitOnline(
   device: Device,
   address: WakeAddress,
 ): AsyncAppThunk<NoticeCode> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, linksByDeviceId }) => {
     const results = [await dispatch(sendFromPhone(address))];
     // On another Wi-Fi network the phone's send succeeds without reaching the computer.
     const isDelivered =
@@ -100,6 +100,8 @@ function sendAndAwaitOnline(
     if (!results.includes('sent')) {
       return results.includes('failed') ? 'wakeSendFailed' : 'wakeNeedsNetwork';
     }
+    // The computer may have gone to sleep since it last answered.
+    linksByDeviceId.get(device.id)?.monitor.restartProbes();
     const isAwake = await dispatch(
       waitForState(
         state => selectIsOnline(state, device.id),
