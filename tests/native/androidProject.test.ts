@@ -34,10 +34,7 @@ function findDefinedResources() {
   const valueResources = findFiles(`${MAIN_DIRECTORY}/res/values/*.xml`)
     .flatMap(filePath => [...readXml(filePath).documentElement.childNodes])
     .filter(node => node.nodeType === node.ELEMENT_NODE)
-    .map(
-      node =>
-        `${node.tagName.replace('string-array', 'array')}/${node.getAttribute('name')}`,
-    );
+    .map(node => `${node.tagName}/${node.getAttribute('name')}`);
   const viewIds = findCaptures(
     readAllText(`${MAIN_DIRECTORY}/res/layout/*.xml`),
     /@\+(id\/\w+)/g,

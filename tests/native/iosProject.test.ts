@@ -77,7 +77,7 @@ test('the app builds and embeds the widget extension', () => {
 
 test('the widget bundle lists every widget and control', () => {
   const bundleSource = readText('ios/UnlatchWidgets/UnlatchWidgetBundle.swift');
-  expect(findCaptures(bundleSource, /(\w+)\(\)/g)).toEqual(
+  expect(findCaptures(bundleSource, /^ +(\w+)\(\)$/gm)).toEqual(
     findCaptures(swiftSource, /struct (\w+): (?:Control)?Widget \{/g),
   );
 });

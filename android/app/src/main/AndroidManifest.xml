@@ -42,7 +42,6 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="unlatch" />
             </intent-filter>
-            <meta-data android:name="android.app.shortcuts" android:resource="@xml/shortcuts" />
         </activity>
 
         <activity
@@ -55,6 +54,7 @@
 
         <activity
             android:name=".surfaces.WidgetConfigurationActivity"
+            android:configChanges="orientation|screenLayout|screenSize|smallestScreenSize"
             android:excludeFromRecents="true"
             android:exported="true"
             android:label="@string/widget_name"
