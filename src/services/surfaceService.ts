@@ -8,7 +8,8 @@ export interface SurfaceSnapshot {
 }
 
 export interface SurfaceAction {
-  action: 'unlock' | 'wake';
+  /** `open`: an unrecognized link, which only brings the app to the foreground. */
+  action: 'unlock' | 'wake' | 'open';
   /** Null selects the default device. */
   deviceId: string | null;
   /** False if another app or a web page could have sent it. Such an action never starts the biometric prompt. */

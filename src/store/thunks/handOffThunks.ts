@@ -29,6 +29,14 @@ export function handleSurfaceAction({
       ? 0
       : clock.getMonotonicMs() + timeouts.requestLifetimeMs;
 
+    if (action === 'open') {
+      return;
+    }
+    // On a warm start the action arrives before the foreground event.
+    await dispatch(
+      waitForState(state => state.app.isForeground, timeouts.attemptTimeoutMs),
+    );
+
     const targetId = deviceId ?? selectDefaultDeviceId(getState());
     if (targetId === null) {
       dispatch(noticeShown({ code: 'noDevice' }));
