@@ -1,4 +1,4 @@
-import { runProgram } from '../posix/subprocess';
+import { runProgram } from '../subprocess';
 import { getInstalledPath } from './windowsPaths';
 
 export interface LocalAccount {

@@ -3,7 +3,7 @@ import { hostname } from 'node:os';
 import { win32 } from 'node:path';
 import { CompanionError } from '../../companionError';
 import type { Platform } from '../platform';
-import { runProgram } from '../posix/subprocess';
+import { runProgram } from '../subprocess';
 import { systemAccountApi } from './accountApi';
 import { normalizeUser, resolveUser } from './accountNames';
 import { verifyPassword } from './passwordVerifier';
