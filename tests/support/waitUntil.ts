@@ -5,14 +5,16 @@ export const WAIT_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 10;
 
 /** Retries `check` until it neither throws nor returns false. */
-export async function waitUntil(check: () => boolean | void): Promise<void> {
+export async function waitUntil(
+  check: () => boolean | void | Promise<boolean | void>,
+): Promise<void> {
   const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
   let lastError: unknown = new Error(
     `${check} is still false after ${WAIT_TIMEOUT_MS} ms`,
   );
   do {
     try {
-      if (check() !== false) {
+      if ((await check()) !== false) {
         return;
       }
     } catch (error) {
