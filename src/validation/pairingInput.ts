@@ -57,14 +57,15 @@ const endpointSchema = z.object({
   lanPort: portSchema,
 });
 
-/** Accepts an empty field, `host` or `host:port`. */
+/** Accepts an empty field, `host`, `host:port` or `[ipv6]:port`. */
 const addressFieldSchema = z.string().transform((text, context) => {
   const address = text.replace(/\s/g, '').replace(/,/g, '.');
   if (address === '') {
     return undefined;
   }
-  const [, host = address, port = DEFAULT_LAN_PORT] =
-    /^([^:]+):(\d+)$/.exec(address) ?? [];
+  const [, hostText = address, port = DEFAULT_LAN_PORT] =
+    /^([^:]+|\[.+\]):(\d+)$/.exec(address) ?? [];
+  const host = hostText.replace(/^\[|\]$/g, '');
   return (
     endpointSchema.safeParse({ hosts: [host], lanPort: Number(port) }).data ??
     rejectInput(context, 'addressInvalid')

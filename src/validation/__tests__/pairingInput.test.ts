@@ -11,6 +11,7 @@ test.each([
   ['192.0.2.1:5000', ['192.0.2.1'], 5000],
   ['workstation.local', ['workstation.local'], 47820],
   ['2001:db8::1', ['2001:db8::1'], 47820],
+  ['[2001:db8::1]:5000', ['2001:db8::1'], 5000],
 ])('the address %j is accepted', (address, hosts, lanPort) => {
   expect(manualPairingFormSchema.parse({ code, address })).toEqual({
     pairingCode: '7K3M0Q1XZ9B4TVH2',
