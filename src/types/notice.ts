@@ -2,6 +2,7 @@ export type NoticeCode =
   | 'awake'
   | 'deviceRemoved'
   | 'keyLost'
+  | 'linkUnavailable'
   | 'noCredential'
   | 'noDevice'
   | 'notLocked'
@@ -11,6 +12,7 @@ export type NoticeCode =
   /** The computer is locked, but only its own password prompt can start an unlock. */
   | 'promptRequired'
   | 'signedOut'
+  | 'storeUnreachable'
   | 'unpairedByComputer'
   | 'wakeNeedsNetwork'
   | 'wakeNotConfigured'

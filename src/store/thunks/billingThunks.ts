@@ -3,6 +3,7 @@ import type {
   PlanId,
   PurchaseOutcome,
 } from '../../services/billingService';
+import { noticeShown } from '../slices/appSlice';
 import type { AsyncAppThunk } from '../thunkContext';
 import { recordError } from './crashThunks';
 import { applyEntitlement, refreshEntitlement } from './entitlementThunks';
@@ -52,5 +53,13 @@ export function restorePurchase(): AsyncAppThunk<
     }
     void dispatch(syncCloudAccess());
     return 'restored';
+  };
+}
+
+export function openSubscriptionManagement(): AsyncAppThunk {
+  return async (dispatch, _getState, { services }) => {
+    await services.billing
+      .openSubscriptionManagement()
+      .catch(() => dispatch(noticeShown({ code: 'storeUnreachable' })));
   };
 }

@@ -14,7 +14,7 @@ import type { AppThunk, AsyncAppThunk } from '../thunkContext';
 import { applyStatus } from './configurationThunks';
 import { receiveUnlockRequest } from './incomingRequestThunks';
 import { showDeviceNotice } from './noticeThunks';
-import { closeLink, removeDevice } from './unpairThunks';
+import { closeCompanionLink, removeDevice } from './unpairThunks';
 
 function routeMessage(
   device: Device,
@@ -31,7 +31,7 @@ function routeMessage(
 }
 
 /** Creates the device's client and presence monitor, replacing those of an earlier pairing. */
-export function openLink(
+export function openCompanionLink(
   device: Device,
   phoneId: string,
   channelKey: Uint8Array,
@@ -39,7 +39,7 @@ export function openLink(
   return (dispatch, getState, { services, relay, linksByDeviceId }) => {
     const deviceId = device.id;
     const getDevice = () => selectDevice(getState(), deviceId) ?? device;
-    dispatch(closeLink(deviceId));
+    dispatch(closeCompanionLink(deviceId));
     const client: CompanionClient = new CompanionClient(services, {
       credentials: {
         phoneId,
@@ -64,7 +64,7 @@ export function openLink(
 }
 
 /** Opens a link for each stored device, and keeps the monitors' configuration in step with the state. */
-export function startLinks(): AsyncAppThunk {
+export function startCompanionLinks(): AsyncAppThunk {
   return async (
     dispatch,
     getState,
@@ -92,7 +92,7 @@ export function startLinks(): AsyncAppThunk {
             }),
           );
         } else if (subscriptions.has(unsubscribe)) {
-          dispatch(openLink(device, phoneId, channelKey));
+          dispatch(openCompanionLink(device, phoneId, channelKey));
         }
       }),
     );

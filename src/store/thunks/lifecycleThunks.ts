@@ -2,7 +2,7 @@ import { checkSuccess } from '../../utils/async';
 import { launchStatusChanged } from '../slices/appSlice';
 import type { AsyncAppThunk } from '../thunkContext';
 import { startCloudSession } from './cloudSessionThunks';
-import { startLinks } from './connectionThunks';
+import { startCompanionLinks } from './connectionThunks';
 import { requireEntitlement } from './entitlementThunks';
 import { resumeInterruptedPairing } from './pairingCompletionThunks';
 import { cancelPairing } from './pairingThunks';
@@ -10,7 +10,7 @@ import { refreshPhoneStatus } from './phoneStatusThunks';
 import { resumeStoredRequests } from './requestStatusThunks';
 import { saveState } from './saveThunks';
 import { connectSurfaces, subscribeToSystemEvents } from './systemEventThunks';
-import { closeLink, startUnpairDelivery } from './unpairThunks';
+import { closeCompanionLink, startUnpairDelivery } from './unpairThunks';
 
 /** Closes every connection, timer and subscription, and saves the state. */
 export function stopApp(): AsyncAppThunk {
@@ -24,7 +24,7 @@ export function stopApp(): AsyncAppThunk {
     expiryTimersByRequestId.forEach(cancelTimer => cancelTimer());
     expiryTimersByRequestId.clear();
     [...linksByDeviceId.keys()].forEach(deviceId =>
-      dispatch(closeLink(deviceId)),
+      dispatch(closeCompanionLink(deviceId)),
     );
     dispatch(cancelPairing());
     await dispatch(saveState());
@@ -55,7 +55,7 @@ export function startApp(): AsyncAppThunk {
     dispatch(subscribeToSystemEvents());
     dispatch(resumeStoredRequests());
     const [isKeychainReadable] = await Promise.all([
-      checkSuccess(dispatch(startLinks())),
+      checkSuccess(dispatch(startCompanionLinks())),
       dispatch(refreshPhoneStatus()),
       dispatch(requireEntitlement()),
     ]);

@@ -15,7 +15,7 @@ import {
 } from '../slices/outboxSlice';
 import { devicePaired } from '../slices/sharedActions';
 import type { AsyncAppThunk } from '../thunkContext';
-import { openLink } from './connectionThunks';
+import { openCompanionLink } from './connectionThunks';
 import { saveState } from './saveThunks';
 import { createPendingUnpair } from './unpairThunks';
 
@@ -102,7 +102,7 @@ export function completePairing(
     }
     const previousDevice = selectDevice(getState(), device.id);
     dispatch(devicePaired(device));
-    dispatch(openLink(device, phoneId, channelKey));
+    dispatch(openCompanionLink(device, phoneId, channelKey));
     const isSaved = await dispatch(saveState());
     if (previousDevice && isSaved) {
       await checkSuccess(vault.deleteDeviceKeys(previousDevice));

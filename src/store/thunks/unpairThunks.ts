@@ -28,7 +28,7 @@ export function createPendingUnpair(
   };
 }
 
-export function closeLink(deviceId: string): AppThunk {
+export function closeCompanionLink(deviceId: string): AppThunk {
   return (_dispatch, _getState, { linksByDeviceId }) => {
     const link = linksByDeviceId.get(deviceId);
     linksByDeviceId.delete(deviceId);
@@ -43,7 +43,7 @@ export function removeDevice(
   pendingUnpair?: PendingUnpair,
 ): AsyncAppThunk {
   return async (dispatch, _getState, { vault }) => {
-    dispatch(closeLink(device.id));
+    dispatch(closeCompanionLink(device.id));
     dispatch(deviceRemoved({ deviceId: device.id, pendingUnpair }));
     await dispatch(saveState());
     // The next launch deletes keys that no device refers to.
