@@ -54,12 +54,18 @@ export class MessageRouter {
     }
     const inbound = this.decryptMessage(envelope, connection);
     if (inbound === null) {
-      this.sendUnpairNotice(envelope.from, connection);
+      if (this.sendUnpairNotice(envelope.from, connection)) {
+        connection.close();
+      }
       return;
     }
     const { message } = inbound;
-    if (connection.phoneId === envelope.from || message.type === 'unpair') {
+    if (connection.phoneId === envelope.from) {
       this.dispatchMessage(inbound);
+    } else if (message.type === 'unpair') {
+      this.dispatchMessage(inbound);
+      // `unpair` has no response, so the phone takes the close as its delivery receipt.
+      connection.close();
     } else if (message.type === 'pairComplete') {
       connection.markPairing();
       this.dispatchMessage(inbound);
@@ -117,12 +123,13 @@ export class MessageRouter {
     return message && { message, reqId: envelope.reqId, pairing, transport };
   }
 
-  /** Sends nothing unless this computer has unpaired `phoneId`. */
-  private sendUnpairNotice(phoneId: string, transport: Transport): void {
+  /** Returns false, and sends nothing, unless this computer has unpaired `phoneId`. */
+  private sendUnpairNotice(phoneId: string, transport: Transport): boolean {
     const notice = this.services.repository.findUnpairNotice(phoneId);
     if (notice !== undefined) {
       transport.sendEnvelope(notice.envelope);
     }
+    return notice !== undefined;
   }
 
   private dispatchMessage(inbound: InboundMessage): void {

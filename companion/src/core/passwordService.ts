@@ -10,7 +10,7 @@ import {
 } from './credentials';
 import type { CompanionContext } from './dependencies';
 import type { PairingRepository } from './pairingRepository';
-import type { UnlockOutcome, UnlockResult } from './unlockOutcome';
+import type { UnlockResult } from './unlockOutcome';
 
 /** At this count, a pairing accepts passwords only for hosts that its phone lists. */
 const MAX_PASSWORD_COUNT = 2 * MAX_SSH_HOST_COUNT;
@@ -91,21 +91,21 @@ export class PasswordService {
     this.context.logger.logEvent('passwordDisabled', { user });
   }
 
-  /** Converts `result` to a verdict: `approved` only if the OS accepts the decrypted password. */
+  /** Replaces an approval with `stalePassword` if the OS refuses the decrypted password. */
   async verifyUnlockResult(
     user: string,
     result: UnlockResult,
-  ): Promise<UnlockOutcome> {
+  ): Promise<UnlockResult> {
     if (result.outcome !== 'approved') {
-      return result.outcome;
+      return result;
     }
     const { platform } = this.context;
     const { isValid } = await platform.verifyPassword(user, result.password);
     if (isValid) {
-      return 'approved';
+      return result;
     }
     this.markPasswordStale(user);
-    return 'stalePassword';
+    return { outcome: 'stalePassword' };
   }
 
   private getUserPairings(user: string): Pairing[] {

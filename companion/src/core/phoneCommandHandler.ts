@@ -137,7 +137,7 @@ export class PhoneCommandHandler {
       user,
       isCooldownExempt: true,
     });
-    const outcome = await passwords.verifyUnlockResult(user, await result);
+    const { outcome } = await passwords.verifyUnlockResult(user, await result);
     if (outcome === 'approved') {
       await session.unlock();
     }

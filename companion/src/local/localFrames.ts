@@ -1,5 +1,5 @@
 import { decodeUtf8, encodeFrame, encodeUtf8 } from '@unlatch/protocol';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { CompanionError } from '../companionError';
 import type { LocalRequest, LocalResponse } from './localMessages';
 

@@ -4,7 +4,7 @@ import {
   nameSchema,
   requestKindSchema,
 } from '@unlatch/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import { COMPANION_ERROR_CODES } from '../companionError';
 import { UNLOCK_FAILURES } from '../core/unlockOutcome';
 

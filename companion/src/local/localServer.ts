@@ -87,9 +87,7 @@ export class LocalServer {
       return;
     }
     try {
-      connection.sendFinalResponse(
-        await runOperation(services, connection, request),
-      );
+      await runOperation(services, connection, request);
     } catch (cause) {
       const error =
         cause instanceof CompanionError

@@ -65,21 +65,12 @@ function sendPhones(
   }
 }
 
-/** Resolves when `connection` closes. */
-function forwardUnlockNow(
-  { events }: Companion,
-  connection: LocalConnection,
-): Promise<void> {
+function forwardUnlockNow({ events }: Companion, connection: LocalConnection) {
   const sendEvent = (user: string) =>
     connection.sendResponse({ type: 'unlockNow', user });
   events.on('unlockNow', sendEvent);
+  connection.once('close', () => events.off('unlockNow', sendEvent));
   connection.sendResponse(OK);
-  return new Promise(resolve =>
-    connection.once('close', () => {
-      events.off('unlockNow', sendEvent);
-      resolve();
-    }),
-  );
 }
 
 function unpairPhone(
@@ -113,51 +104,49 @@ function getStatus(
   };
 }
 
-/** Runs a connection's first request, and returns the final response. */
+/** Runs a connection's first request and sends all of its responses except an `error`. */
 export async function runOperation(
   services: OperationServices,
   connection: LocalConnection,
   request: LocalRequest,
-): Promise<LocalResponse> {
+): Promise<void> {
   const { companion } = services;
-  assertAuthorized(companion.dependencies.platform, connection.caller, request);
+  const { passwords, dependencies } = companion;
+  assertAuthorized(dependencies.platform, connection.caller, request);
   switch (request.type) {
     case 'authenticate':
     case 'test':
       return runUnlockOperation(companion, connection, request);
-    case 'pair':
-      await runPairOperation(companion, connection, request);
-      await services.waitForLocalListener();
-      return OK;
+    case 'watchUnlockNow':
+      return forwardUnlockNow(companion, connection);
+    case 'getStatus':
+      return connection.sendFinalResponse(getStatus(services, connection));
+    case 'setSshPassword':
+      return connection.sendFinalResponse(setSshPassword(companion, request));
     case 'confirmPairing':
       throw new CompanionError(
         'invalidInput',
         'confirmPairing must follow pair',
       );
+    case 'pair':
+      await runPairOperation(companion, connection, request);
+      await services.waitForLocalListener();
+      break;
     case 'passwordRejected':
-      companion.passwords.markPasswordStale(request.user);
-      return OK;
+      passwords.markPasswordStale(request.user);
+      break;
     case 'setPassword':
-      await companion.passwords.setLoginPassword(
-        request.user,
-        request.password,
-      );
-      return OK;
-    case 'setSshPassword':
-      return setSshPassword(companion, request);
+      await passwords.setLoginPassword(request.user, request.password);
+      break;
     case 'listUsers':
       sendUsers(companion, connection);
-      return OK;
+      break;
     case 'listPhones':
       sendPhones(companion, connection, request.user);
-      return OK;
-    case 'watchUnlockNow':
-      await forwardUnlockNow(companion, connection);
-      return OK;
+      break;
     case 'unpair':
       unpairPhone(companion, request);
-      return OK;
-    case 'getStatus':
-      return getStatus(services, connection);
+      break;
   }
+  connection.sendFinalResponse(OK);
 }

@@ -2,10 +2,10 @@ import { formatSshTarget } from '@unlatch/protocol';
 import type { Companion } from '../core/companion';
 import { listSshHostsWithPassword } from '../core/credentials';
 import type { UnlockParameters } from '../core/unlock/pendingUnlock';
-import type { UnlockOutcome } from '../core/unlockOutcome';
+import type { UnlockOutcome, UnlockResult } from '../core/unlockOutcome';
 import type { LocalCaller } from '../platform/platform';
 import type { LocalConnection } from './localConnection';
-import type { LocalRequestOf, LocalResponse } from './localMessages';
+import type { LocalRequestOf } from './localMessages';
 
 type UnlockRequest = LocalRequestOf<'authenticate' | 'test'>;
 
@@ -78,41 +78,47 @@ function needsVerification(
   return request.kind === 'uac' || !mayReceivePassword(caller, request);
 }
 
-function createResult(
-  outcome: UnlockOutcome,
-  password?: string,
-): LocalResponse {
-  const message = MESSAGES_BY_OUTCOME[outcome];
-  return { type: 'result', outcome, message, password };
+/** Writes synchronously unless the password needs verification. */
+async function sendResult(
+  { passwords }: Companion,
+  connection: LocalConnection,
+  request: UnlockRequest,
+  result: UnlockResult,
+): Promise<void> {
+  const { caller } = connection;
+  const checkedResult = needsVerification(caller, request)
+    ? await passwords.verifyUnlockResult(request.user, result)
+    : result;
+  const { outcome } = checkedResult;
+  connection.sendFinalResponse({
+    type: 'result',
+    outcome,
+    message: MESSAGES_BY_OUTCOME[outcome],
+    password:
+      outcome === 'approved' && mayReceivePassword(caller, request)
+        ? checkedResult.password
+        : undefined,
+  });
 }
 
-/** Runs `authenticate` or `test`, and returns the final response. */
-export async function runUnlockOperation(
+/** Runs `authenticate` or `test`. */
+export function runUnlockOperation(
   companion: Companion,
   connection: LocalConnection,
   request: UnlockRequest,
-): Promise<LocalResponse> {
-  const { caller } = connection;
-  const unlock = companion.unlocks.requestUnlock(
-    getUnlockParameters(companion, caller, request),
-  );
-  if (unlock.isRaised) {
-    connection.once('close', unlock.cancel);
-    connection.sendResponse({
-      type: 'pending',
-      timeoutMs: companion.dependencies.timeouts.requestLifetimeMs,
-      message: PENDING_MESSAGE,
-    });
-  }
-
-  const result = await unlock.result;
-  if (result.outcome !== 'approved') {
-    return createResult(result.outcome);
-  }
-  const outcome = needsVerification(caller, request)
-    ? await companion.passwords.verifyUnlockResult(request.user, result)
-    : result.outcome;
-  return outcome === 'approved' && mayReceivePassword(caller, request)
-    ? createResult(outcome, result.password)
-    : createResult(outcome);
+): Promise<void> {
+  return new Promise(resolve => {
+    const unlock = companion.unlocks.requestUnlock(
+      getUnlockParameters(companion, connection.caller, request),
+      result => resolve(sendResult(companion, connection, request, result)),
+    );
+    if (unlock.isRaised) {
+      connection.once('close', unlock.cancel);
+      connection.sendResponse({
+        type: 'pending',
+        timeoutMs: companion.dependencies.timeouts.requestLifetimeMs,
+        message: PENDING_MESSAGE,
+      });
+    }
+  });
 }

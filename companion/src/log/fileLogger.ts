@@ -1,6 +1,6 @@
 import type { Clock } from '@unlatch/protocol';
 import { appendFile, rename, stat } from 'node:fs/promises';
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { getErrorMessage } from '../companionError';
 import { sanitizeText, truncateText } from '../text';
 import { getLogFilePaths } from './logFiles';
@@ -9,6 +9,7 @@ import type { LogFields, Logger } from './logger';
 export const MAX_LOG_FILE_BYTES = 512 * 1024;
 const MAX_QUEUED_ENTRY_COUNT = 1000;
 const MAX_VALUE_LENGTH = 300;
+const WRITE_DELAY_MS = 20;
 
 interface LogEntry {
   epochMs: number;
@@ -34,7 +35,7 @@ function formatEntry({ epochMs, event, fields }: LogEntry): string {
   return `${[timestamp, event, ...formattedFields].join(' ')}\n`;
 }
 
-/** Formats and writes after the current task, so that logging never delays a response. */
+/** Formats and writes in delayed batches, so that logging does not compete with an unlock. */
 export class FileLogger implements Logger {
   private queuedEntries: LogEntry[] = [];
   private activeWrite: Promise<void> | null = null;
@@ -58,7 +59,7 @@ export class FileLogger implements Logger {
   }
 
   private async writeQueuedEntries(): Promise<void> {
-    await setImmediate();
+    await setTimeout(WRITE_DELAY_MS);
     while (this.queuedEntries.length > 0) {
       const text = this.queuedEntries.splice(0).map(formatEntry).join('');
       await this.appendText(text).catch(error => this.reportError(error));

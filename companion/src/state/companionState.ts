@@ -9,7 +9,7 @@ import {
   sshHostConfigSchema,
   type CryptoPrimitives,
 } from '@unlatch/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const STATE_VERSION = 1;
 

@@ -1,7 +1,7 @@
 import type { CryptoPrimitives } from '@unlatch/protocol';
 import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   CompanionError,
   getErrorMessage,

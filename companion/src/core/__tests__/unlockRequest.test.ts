@@ -172,6 +172,13 @@ describe('flood limits', () => {
     expect(computer.requestUnlock().isRaised).toBe(true);
   });
 
+  test('a burst of refusals adds one log entry', () => {
+    raiseUnlocks(100);
+    expect(
+      computer.logEntries.filter(({ event }) => event === 'unlockRefused'),
+    ).toHaveLength(1);
+  });
+
   test('failed biometrics start no cooldown', async () => {
     computer.requestUnlock();
     await phone.denyRequest(await phone.readMessage(), 'biometricsFailed');

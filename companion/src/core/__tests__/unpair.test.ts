@@ -16,6 +16,11 @@ describe('from the phone', () => {
     expect(phone.link.frames).toEqual([]);
   });
 
+  test('a connection that only delivers unpair is closed at once', () => {
+    computer.connectPhone(phone).sendMessage({ type: 'unpair' });
+    expect(phone.link.isClosed).toBe(true);
+  });
+
   test('the pending unlock is cancelled', async () => {
     const unlock = computer.requestUnlock();
     phone.sendMessage({ type: 'unpair' });

@@ -1,5 +1,4 @@
 import type { CancelTimer } from '@unlatch/protocol';
-import { createDeferred } from '../../deferred';
 import type { CredentialQuery } from '../credentials';
 import type { CompanionContext } from '../dependencies';
 import type { UnlockResult } from '../unlockOutcome';
@@ -12,10 +11,13 @@ export interface UnlockParameters extends CredentialQuery {
   isCooldownExempt?: boolean;
 }
 
+interface PendingUnlockListener {
+  onExpiry(): void;
+  onResult(result: UnlockResult): void;
+}
+
 /** The deadline and the result of one unlock, which all of its phone requests share. */
 export class PendingUnlock {
-  private readonly deferredResult = createDeferred<UnlockResult>();
-  readonly result = this.deferredResult.promise;
   /** Wall-clock time, for the wire only. The deadline itself is monotonic. */
   readonly expiresAt: number;
   private readonly startedAtMs: number;
@@ -24,14 +26,14 @@ export class PendingUnlock {
   constructor(
     private readonly context: CompanionContext,
     readonly parameters: UnlockParameters,
-    onExpiry: () => void,
+    private readonly listener: PendingUnlockListener,
   ) {
     const { clock, timeouts } = context;
     this.expiresAt = clock.getEpochMs() + timeouts.requestLifetimeMs;
     this.startedAtMs = clock.getMonotonicMs();
     this.cancelExpiryTimer = clock.startTimer(
       timeouts.requestLifetimeMs,
-      onExpiry,
+      listener.onExpiry,
     );
   }
 
@@ -41,8 +43,8 @@ export class PendingUnlock {
     return Math.max(0, timeouts.requestLifetimeMs - elapsedMs);
   }
 
-  resolveResult(result: UnlockResult): void {
+  reportResult(result: UnlockResult): void {
     this.cancelExpiryTimer();
-    this.deferredResult.resolve(result);
+    this.listener.onResult(result);
   }
 }

@@ -1,3 +1,4 @@
+import { createDeferred } from '../../deferred';
 import type { Pairing } from '../../state/companionState';
 import type { Transport } from '../../transport/transport';
 import { findUsableCredential } from '../credentials';
@@ -5,6 +6,7 @@ import type { CompanionContext } from '../dependencies';
 import type { PairingRepository } from '../pairingRepository';
 import type { UnlockFailure, UnlockResult } from '../unlockOutcome';
 import { CancellationWatcher } from './cancellationWatcher';
+import { FloodGuard } from './floodGuard';
 import type { OutcomeCache } from './outcomeCache';
 import { PendingUnlock, type UnlockParameters } from './pendingUnlock';
 import { PhoneRequest } from './phoneRequest';
@@ -27,7 +29,7 @@ function getLogFields({ kind, user, host, remoteHost }: UnlockParameters) {
 export class UnlockCoordinator {
   private readonly unlocks = new Set<PendingUnlock>();
   private readonly requestsById = new Map<string, PhoneRequest>();
-  private readonly cooldownEndMsByUser = new Map<string, number>();
+  private readonly floodGuard: FloodGuard;
   private readonly cancellationWatcher: CancellationWatcher;
 
   constructor(
@@ -36,6 +38,7 @@ export class UnlockCoordinator {
     private readonly outcomeCache: OutcomeCache,
     private readonly listTransports: (pairing: Pairing) => Transport[],
   ) {
+    this.floodGuard = new FloodGuard(context);
     this.cancellationWatcher = new CancellationWatcher(context.platform, () =>
       this.cancelAllUnlocks(),
     );
@@ -53,17 +56,28 @@ export class UnlockCoordinator {
     return this.listRequests().filter(request => request.phoneId === phoneId);
   }
 
-  requestUnlock(parameters: UnlockParameters): UnlockHandle {
+  /** `onResult` runs synchronously, before the `ack` and the cleanup, which `result` waits for. */
+  requestUnlock(
+    parameters: UnlockParameters,
+    onResult?: (result: UnlockResult) => void,
+  ): UnlockHandle {
+    const { promise, resolve } = createDeferred<UnlockResult>();
+    const reportResult = (result: UnlockResult) => {
+      onResult?.(result);
+      resolve(result);
+    };
     const pairings = this.repository.listUserPairings(parameters.user);
     const refusal = this.findRefusal(parameters, pairings);
     if (refusal !== null) {
-      return this.refuseUnlock(parameters, refusal);
+      reportResult({ outcome: refusal });
+      this.logRefusal(parameters, refusal);
+      return { isRaised: false, result: promise, cancel: () => {} };
     }
-    const unlock: PendingUnlock = new PendingUnlock(
-      this.context,
-      parameters,
-      () => this.endUnlock(unlock, { outcome: 'expired' }),
-    );
+
+    const unlock: PendingUnlock = new PendingUnlock(this.context, parameters, {
+      onExpiry: () => this.endUnlock(unlock, { outcome: 'expired' }),
+      onResult: reportResult,
+    });
     this.unlocks.add(unlock);
     for (const pairing of pairings) {
       this.raiseRequest(unlock, pairing);
@@ -71,11 +85,8 @@ export class UnlockCoordinator {
     this.context.logger.logEvent('unlockRequested', getLogFields(parameters));
     this.cancellationWatcher.setActive(true);
     this.context.events.emit('unlockStart');
-    return {
-      isRaised: true,
-      result: unlock.result,
-      cancel: () => this.endUnlock(unlock, { outcome: 'cancelled' }),
-    };
+    const cancel = () => this.endUnlock(unlock, { outcome: 'cancelled' });
+    return { isRaised: true, result: promise, cancel };
   }
 
   resendRequests(phoneId: string, transport: Transport): void {
@@ -86,14 +97,10 @@ export class UnlockCoordinator {
 
   /** An approval or Deny ends the whole unlock; any other result does so only for its last request. */
   endRequest(request: PhoneRequest, result: UnlockResult): void {
-    const { clock, floodLimits, platform } = this.context;
     const { unlock, pairing } = request;
     this.removeRequest(request, result);
     if (result.outcome === 'denied') {
-      this.cooldownEndMsByUser.set(
-        platform.normalizeUser(pairing.user),
-        clock.getMonotonicMs() + floodLimits.denialCooldownMs,
-      );
+      this.floodGuard.startCooldown(pairing.user);
     }
     const isDecision = ['approved', 'denied'].includes(result.outcome);
     if (isDecision || this.listUnlockRequests(unlock).length === 0) {
@@ -146,7 +153,9 @@ export class UnlockCoordinator {
     pairings: Pairing[],
   ): UnlockFailure | null {
     if (pairings.some(pairing => findUsableCredential(pairing, parameters))) {
-      return this.isRateLimited(parameters) ? 'rateLimited' : null;
+      return this.floodGuard.isRateLimited(parameters, this.unlocks)
+        ? 'rateLimited'
+        : null;
     }
     const isStale =
       parameters.kind !== 'ssh' &&
@@ -154,29 +163,12 @@ export class UnlockCoordinator {
     return isStale ? 'stalePassword' : 'noCredential';
   }
 
-  private isRateLimited(parameters: UnlockParameters): boolean {
-    const { clock, floodLimits, platform } = this.context;
-    const user = platform.normalizeUser(parameters.user);
-    const pendingCount = [...this.unlocks].filter(
-      unlock => platform.normalizeUser(unlock.parameters.user) === user,
-    ).length;
-    const cooldownEndMs = this.cooldownEndMsByUser.get(user) ?? -Infinity;
-    const isInCooldown =
-      !parameters.isCooldownExempt && clock.getMonotonicMs() < cooldownEndMs;
-    return isInCooldown || pendingCount >= floodLimits.maxPendingUnlockCount;
-  }
-
-  private refuseUnlock(
-    parameters: UnlockParameters,
-    outcome: UnlockFailure,
-  ): UnlockHandle {
+  private logRefusal(parameters: UnlockParameters, outcome: UnlockFailure) {
     // `noCredential` is not logged: its `user` may be a password typed into the wrong field.
-    if (outcome !== 'noCredential') {
+    if (outcome !== 'noCredential' && this.floodGuard.acquireLogSlot()) {
       const fields = { ...getLogFields(parameters), outcome };
       this.context.logger.logEvent('unlockRefused', fields);
     }
-    const result = Promise.resolve({ outcome });
-    return { isRaised: false, result, cancel: () => {} };
   }
 
   private raiseRequest(unlock: PendingUnlock, pairing: Pairing): void {
