@@ -99,7 +99,10 @@ export const BUTTON_HEIGHT = 54;
 /** Limits line length on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 560;
 
-const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
+const MONOSPACE_FONT = Platform.select({
+  android: 'monospace',
+  default: 'Menlo',
+});
 
 export const TYPOGRAPHY = {
   title: {
@@ -115,6 +118,7 @@ export const TYPOGRAPHY = {
     letterSpacing: -0.3,
   },
   section: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  headerAction: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   rowTitle: { fontSize: 16, lineHeight: 21, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 22 },
   detail: { fontSize: 14, lineHeight: 19 },

@@ -1,0 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../contexts/ThemeContext';
+
+export function Divider() {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{
+        height: StyleSheet.hairlineWidth,
+        backgroundColor: colors.border,
+      }}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import type { TextVariant, Tone } from '../constants/theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface TextButtonProps {
+  label: string;
+  onPress(): void;
+  role?: 'button' | 'link';
+  tone?: Tone;
+  variant?: TextVariant;
+  isDisabled?: boolean;
+}
+
+export function TextButton({
+  label,
+  onPress,
+  role = 'button',
+  tone = 'primary',
+  variant = 'label',
+  isDisabled = false,
+}: TextButtonProps) {
+  return (
+    <Touchable
+      role={role}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <AppText variant={variant} color={isDisabled ? 'muted' : tone}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { IconName } from '../../constants/icons';
+import { RADIUS, type Tone } from '../../constants/theme';
+import { useAppDispatch } from '../../hooks/redux';
+import { useHaptic } from '../../hooks/useHaptic';
+import { useTimeout } from '../../hooks/useTimeout';
+import { noticeDismissed } from '../../store/slices/appSlice';
+import type { Notice, NoticeCode } from '../../types/notice';
+import { Banner } from '../Banner';
+import { layoutStyles } from '../layoutStyles';
+
+const SUCCESS_DURATION_MS = 5_000;
+const TAB_BAR_CLEARANCE = 62;
+
+interface NoticeAppearance {
+  icon: IconName;
+  tone?: Tone;
+  action?: 'pair' | 'pairAgain' | 'editDevice';
+}
+
+const APPEARANCES: Record<NoticeCode, NoticeAppearance> = {
+  awake: { icon: 'check-circle-outline', tone: 'success' },
+  deviceRemoved: { icon: 'link-variant-off' },
+  keyLost: { icon: 'key-alert-outline', action: 'pairAgain' },
+  linkUnavailable: { icon: 'link-variant-off' },
+  noCredential: { icon: 'lock-alert-outline' },
+  noDevice: { icon: 'laptop', tone: 'primary', action: 'pair' },
+  notLocked: { icon: 'lock-open-variant-outline', tone: 'primary' },
+  notReachable: { icon: 'cloud-off-outline' },
+  notReachableOnNetwork: { icon: 'wifi-off' },
+  pairingInterrupted: { icon: 'link-variant-off', action: 'pairAgain' },
+  promptRequired: { icon: 'keyboard-return', tone: 'primary' },
+  signedOut: { icon: 'cloud-off-outline' },
+  storeUnreachable: { icon: 'store-alert-outline' },
+  unpairedByComputer: { icon: 'link-variant-off' },
+  wakeNeedsNetwork: { icon: 'wifi-off' },
+  wakeNotConfigured: { icon: 'power', action: 'editDevice' },
+  wakeSendFailed: { icon: 'power' },
+  wakeTimedOut: { icon: 'power-sleep' },
+};
+
+/** A success disappears by itself. Advice stays until the owner dismisses it. */
+export function NoticeToast({ notice }: { notice: Notice }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { code, deviceId, deviceName } = notice;
+  const { icon, tone, action } = APPEARANCES[code];
+
+  const dismissNotice = useCallback(
+    () => dispatch(noticeDismissed()),
+    [dispatch],
+  );
+  useTimeout(dismissNotice, tone === 'success' ? SUCCESS_DURATION_MS : null);
+  useHaptic(tone === 'success' ? 'success' : 'warning');
+
+  function runAction() {
+    dismissNotice();
+    if (action === 'editDevice' && deviceId !== undefined) {
+      navigation.navigate('DeviceDetail', { deviceId });
+    } else {
+      navigation.navigate('PairingOptions', { deviceId }, { pop: true });
+    }
+  }
+
+  return (
+    <Animated.View
+      entering={FadeInDown}
+      exiting={FadeOut}
+      style={[
+        layoutStyles.column,
+        styles.container,
+        { bottom: insets.bottom + TAB_BAR_CLEARANCE },
+      ]}
+    >
+      <View style={styles.shadow}>
+        <Banner
+          icon={icon}
+          tone={tone}
+          title={t(`notices.${code}.title`, { name: deviceName })}
+          message={t(`notices.${code}.message`, { name: deviceName })}
+          action={
+            action && {
+              label: t(`notices.actions.${action}`),
+              onPress: runAction,
+            }
+          }
+          onDismiss={dismissNotice}
+        />
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', pointerEvents: 'box-none' },
+  shadow: {
+    borderRadius: RADIUS.card,
+    boxShadow: '0 6px 24px rgba(0, 0, 0, 0.2)',
+  },
+});
