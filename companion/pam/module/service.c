@@ -1,25 +1,33 @@
 #include "service.h"
 
-#include <stdbool.h>
 #include <stdlib.h>
 #include <string.h>
 #include <sys/stat.h>
 
-/* The 60 s lifetime of a request, plus the daemon's password check. */
-#define RESULT_TIMEOUT_MS 65000
-/* login(1) exits after 60 s, and the owner needs part of them to type the password. */
-#define CONSOLE_RESULT_TIMEOUT_MS 30000
-
-static const struct service_policy SUDO = {"sudo", TRIGGER_IMMEDIATE, RESULT_TIMEOUT_MS};
-static const struct service_policy POLKIT = {"polkit", TRIGGER_IMMEDIATE, RESULT_TIMEOUT_MS};
-static const struct service_policy CONSOLE_LOGIN = {"login", TRIGGER_IMMEDIATE,
-                                                    CONSOLE_RESULT_TIMEOUT_MS};
-static const struct service_policy GRAPHICAL_LOGIN = {"login", TRIGGER_EMPTY_PASSWORD,
-                                                      RESULT_TIMEOUT_MS};
-static const struct service_policy LOCK_SCREEN = {"lock", TRIGGER_EMPTY_PASSWORD,
-                                                  RESULT_TIMEOUT_MS};
-static const struct service_policy SYSTEM_PERMISSION = {"sysperm", TRIGGER_EMPTY_PASSWORD,
-                                                        RESULT_TIMEOUT_MS};
+static const struct service_policy SUDO = {.kind = "sudo", .trigger = TRIGGER_IMMEDIATE};
+static const struct service_policy POLKIT = {.kind = "polkit", .trigger = TRIGGER_IMMEDIATE};
+static const struct service_policy CONSOLE_LOGIN = {
+    .kind = "login",
+    .trigger = TRIGGER_IMMEDIATE,
+    .has_own_timeout = true,
+};
+static const struct service_policy GRAPHICAL_LOGIN = {
+    .kind = "login",
+    .trigger = TRIGGER_EMPTY_PASSWORD,
+};
+static const struct service_policy LOCK_SCREEN = {
+    .kind = "lock",
+    .trigger = TRIGGER_EMPTY_PASSWORD,
+};
+static const struct service_policy XSCREENSAVER = {
+    .kind = "lock",
+    .trigger = TRIGGER_EMPTY_PASSWORD,
+    .has_modal_messages = true,
+};
+static const struct service_policy SYSTEM_PERMISSION = {
+    .kind = "sysperm",
+    .trigger = TRIGGER_EMPTY_PASSWORD,
+};
 
 static const struct {
   const char *name;
@@ -39,7 +47,7 @@ static const struct {
     {"mate-screensaver", &LOCK_SCREEN},
     {"swaylock", &LOCK_SCREEN},
     {"xfce4-screensaver", &LOCK_SCREEN},
-    {"xscreensaver", &LOCK_SCREEN},
+    {"xscreensaver", &XSCREENSAVER},
     /* macOS */
     {"authorization", &SYSTEM_PERMISSION},
     {"screensaver", &LOCK_SCREEN},

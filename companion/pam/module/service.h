@@ -1,6 +1,8 @@
 /* The PAM services that may raise a request. Any other, such as sshd or su, never does. */
 #pragma once
 
+#include <stdbool.h>
+
 enum trigger {
   /* The owner has just run a command, so the request is raised at once. */
   TRIGGER_IMMEDIATE,
@@ -15,7 +17,10 @@ struct service_policy {
   /* The `kind` field of the request. */
   const char *kind;
   enum trigger trigger;
-  int result_timeout_ms;
+  /* login(1) exits after 60 s, and the owner needs part of them to type the password. */
+  bool has_own_timeout;
+  /* xscreensaver blocks on a message until a key is pressed, which would delay the unlock. */
+  bool has_modal_messages;
 };
 
 /* Returns NULL if `service_name` is not supported. */

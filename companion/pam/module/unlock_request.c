@@ -10,8 +10,13 @@
 
 /* The daemon's first response is immediate, so a longer wait means that it hangs. */
 #define FIRST_RESPONSE_TIMEOUT_MS 3000
+/* The 60 s lifetime of a request, plus the daemon's password check. */
+#define RESULT_TIMEOUT_MS 65000
+#define SHORT_RESULT_TIMEOUT_MS 30000
+
 #define MAX_PASSWORD_BYTES 1024
 #define SSH_VARIABLE_PREFIX "SSH_CONNECTION="
+#define TERMINAL_MESSAGE "Approve on your phone, or press Enter to type your password."
 
 /* Reads the environment directly because sudo interposes getenv(3) and hides this variable. */
 static const char *find_ssh_connection(void) {
@@ -44,9 +49,9 @@ static int send_authenticate_request(pam_handle_t *pamh, const char *kind, const
 }
 
 /* Ignores PAM_SILENT, which sudo sets by default: the message replaces the password prompt. */
-static void show_message(pam_handle_t *pamh, const struct frame *response) {
-  const char *message = get_field(response, "message");
-  if (message != NULL && !has_field_value(response, "outcome", "noCredential")) {
+static void show_message(pam_handle_t *pamh, const struct service_policy *policy,
+                         const char *message) {
+  if (message != NULL && !policy->has_modal_messages) {
     pam_info(pamh, "%s", message);
   }
 }
@@ -91,12 +96,10 @@ enum unlock_result request_unlock(pam_handle_t *pamh, const struct service_polic
 
   if (has_field_value(&response, "type", "pending")) {
     result = UNLOCK_NOT_APPROVED;
-    if (terminal.fd == NO_FD) {
-      show_message(pamh, &response);
-    } else {
-      pam_info(pamh, "%s", "Approve on your phone, or press Enter to type your password.");
-    }
-    if (!receive_response(socket_fd, terminal.fd, policy->result_timeout_ms, &response)) {
+    show_message(pamh, policy,
+                 terminal.fd == NO_FD ? get_field(&response, "message") : TERMINAL_MESSAGE);
+    int timeout_ms = policy->has_own_timeout ? SHORT_RESULT_TIMEOUT_MS : RESULT_TIMEOUT_MS;
+    if (!receive_response(socket_fd, terminal.fd, timeout_ms, &response)) {
       goto cleanup;
     }
   } else if (has_field_value(&response, "outcome", "rateLimited")) {
@@ -106,8 +109,8 @@ enum unlock_result request_unlock(pam_handle_t *pamh, const struct service_polic
   if (has_field_value(&response, "type", "result") &&
       has_field_value(&response, "outcome", "approved")) {
     result = accept_approval(pamh, &response);
-  } else {
-    show_message(pamh, &response);
+  } else if (!has_field_value(&response, "outcome", "noCredential")) {
+    show_message(pamh, policy, get_field(&response, "message"));
   }
 
 cleanup:

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 /** The SSH_ASKPASS program: ssh passes a prompt as the argument and reads the answer from stdout. */
 import { requestPassword } from './requestPassword';
 import { isHostKeyPrompt, parsePasswordPrompt } from './sshPrompt';

@@ -37,7 +37,7 @@ export function watchProgramOutput(
   const spawnTimer = setTimeout(() => {
     const child = spawn(program, programArguments, {
       signal,
-      stdio: ['pipe', 'pipe', 'inherit'],
+      stdio: ['pipe', 'pipe', 'ignore'],
     });
     // A request works without the watch. `unlatch doctor` reports a missing program.
     child.on('error', () => {});
