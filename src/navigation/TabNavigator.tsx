@@ -19,6 +19,8 @@ function createTabOptions(
 ): BottomTabNavigationOptions {
   return {
     title,
+    // The default label on iOS is English in every language.
+    tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => (
       <Icon name={icon} size={25} color={focused ? 'primary' : 'muted'} />
     ),
