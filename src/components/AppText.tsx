@@ -1,18 +1,18 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
+  MAX_FONT_SCALE,
   TYPOGRAPHY,
   type ForegroundColor,
   type TextVariant,
 } from '../constants/theme';
 import { useTheme } from '../contexts/ThemeContext';
 
-export const MAX_FONT_SCALE = 2;
-
-/** Titles and header items scale less, as the system's own do, so that a word fits on a line. */
+/** Titles and bar items scale less, as the system's own do, so that a word fits on a line. */
 const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   title: 1.3,
   heading: 1.4,
   headerAction: 1.3,
+  tab: 1.25,
 };
 
 interface AppTextProps extends TextProps {
@@ -47,6 +47,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

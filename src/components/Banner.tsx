@@ -5,6 +5,7 @@ import type { IconName } from '../constants/icons';
 import { RADIUS, SPACING, type Tone } from '../constants/theme';
 import { useTheme } from '../contexts/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLayoutMetrics } from '../hooks/useLayoutMetrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { layoutStyles } from './layoutStyles';
@@ -37,15 +38,21 @@ export function Banner({
 }: BannerProps) {
   const { t } = useTranslation();
   const { tints } = useTheme();
+  const { isTextOnly } = useLayoutMetrics();
   useAnnouncement(title);
 
   return (
     <View style={[styles.banner, { backgroundColor: tints[tone] }]}>
       <View style={styles.row}>
-        <Icon name={icon} color={tone} />
+        {!isTextOnly && <Icon name={icon} color={tone} />}
         <View style={styles.content}>
           <View accessible role="alert" style={styles.texts}>
-            <AppText variant="rowTitle">{title}</AppText>
+            <AppText
+              variant="rowTitle"
+              style={onDismiss && styles.dismissibleTitle}
+            >
+              {title}
+            </AppText>
             <AppText variant="detail" color="muted">
               {message}
             </AppText>
@@ -56,17 +63,17 @@ export function Banner({
             </View>
           )}
         </View>
-        {onDismiss && (
-          <Touchable
-            aria-label={t('common.dismiss')}
-            onPress={() => onDismiss()}
-            style={styles.dismissButton}
-          >
-            <Icon name="close" size={20} />
-          </Touchable>
-        )}
       </View>
       {children}
+      {onDismiss && (
+        <Touchable
+          aria-label={t('common.dismiss')}
+          onPress={() => onDismiss()}
+          style={styles.dismissButton}
+        >
+          <Icon name="close" size={20} />
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -80,10 +87,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.gap },
   content: { flex: 1 },
   texts: { gap: 2 },
+  dismissibleTitle: { paddingEnd: SPACING.section },
   dismissButton: {
-    alignSelf: 'flex-start',
+    position: 'absolute',
+    top: SPACING.tiny,
+    end: SPACING.tiny,
     alignItems: 'center',
     justifyContent: 'center',
-    margin: -SPACING.gap,
   },
 });

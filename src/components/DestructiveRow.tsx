@@ -1,54 +1,22 @@
-import { useState } from 'react';
+import {
+  useConfirmation,
+  type Confirmation,
+} from '../contexts/ConfirmationContext';
 import { ButtonRow } from './ButtonRow';
-import { ConfirmDialog, type Confirmation } from './ConfirmDialog';
 
-interface DestructiveRowProps extends Confirmation {
-  label: string;
-  onConfirm(): Promise<unknown>;
-}
-
-/** A row that runs `onConfirm` after a confirmation dialog, which shows the progress. */
+/** A row whose action runs only after the confirmation dialog. */
 export function DestructiveRow({
   label,
-  onConfirm,
   ...confirmation
-}: DestructiveRowProps) {
-  const [status, setStatus] = useState<'idle' | 'confirming' | 'running'>(
-    'idle',
-  );
-
-  async function runAction() {
-    setStatus('running');
-    try {
-      await onConfirm();
-    } finally {
-      setStatus('idle');
-    }
-  }
-
-  function cancelAction() {
-    if (status === 'confirming') {
-      setStatus('idle');
-    }
-  }
-
+}: Confirmation & { label: string }) {
+  const requestConfirmation = useConfirmation();
   return (
-    <>
-      <ButtonRow
-        tone="danger"
-        icon={confirmation.icon}
-        title={label}
-        trailingIcon={null}
-        onPress={() => setStatus('confirming')}
-      />
-      {status !== 'idle' && (
-        <ConfirmDialog
-          {...confirmation}
-          isBusy={status === 'running'}
-          onConfirm={runAction}
-          onCancel={cancelAction}
-        />
-      )}
-    </>
+    <ButtonRow
+      tone="danger"
+      icon={confirmation.icon}
+      title={label}
+      trailingIcon={null}
+      onPress={() => requestConfirmation(confirmation)}
+    />
   );
 }

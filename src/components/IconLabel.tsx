@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../constants/icons';
-import type { Tone } from '../constants/theme';
+import { TYPOGRAPHY, type Tone } from '../constants/theme';
+import { useLayoutMetrics } from '../hooks/useLayoutMetrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -10,11 +11,15 @@ interface IconLabelProps extends PropsWithChildren {
   tone?: Tone;
 }
 
-/** One line of detail text after a small icon. */
+/** Detail text after a small icon. */
 export function IconLabel({ icon, tone = 'muted', children }: IconLabelProps) {
+  const firstLineHeight =
+    TYPOGRAPHY.detail.lineHeight * useLayoutMetrics().fontScale;
   return (
     <View style={styles.row}>
-      <Icon name={icon} color={tone} size={16} />
+      <View style={[styles.icon, { height: firstLineHeight }]}>
+        <Icon name={icon} color={tone} size={16} />
+      </View>
       <AppText variant="detail" color={tone}>
         {children}
       </AppText>
@@ -23,5 +28,6 @@ export function IconLabel({ icon, tone = 'muted', children }: IconLabelProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', flexShrink: 1, gap: 6 },
+  icon: { justifyContent: 'center' },
 });

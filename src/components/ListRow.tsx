@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../constants/icons';
 import { SPACING, type Tone } from '../constants/theme';
+import { useLayoutMetrics } from '../hooks/useLayoutMetrics';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 
@@ -24,9 +25,10 @@ export function ListRow({
   accessory,
   children,
 }: ListRowProps) {
+  const { isTextOnly } = useLayoutMetrics();
   return (
     <View style={styles.row}>
-      {icon && <IconBadge icon={icon} tone={tone} />}
+      {icon && !isTextOnly && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <AppText
           variant="rowTitle"

@@ -22,9 +22,11 @@ export function StatusMessage({
   useAnnouncement(announcement);
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.graphic}>
-        {graphic}
-      </View>
+      {graphic && (
+        <View aria-hidden style={styles.graphic}>
+          {graphic}
+        </View>
+      )}
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>

@@ -5,19 +5,20 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import {
-  StyleSheet,
-  TextInput,
-  useWindowDimensions,
-  View,
-  type TextInputProps,
-} from 'react-native';
-import { RADIUS, SPACING, TYPOGRAPHY, type Theme } from '../constants/theme';
+  MAX_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  TYPOGRAPHY,
+  type Theme,
+} from '../constants/theme';
 import { useTheme } from '../contexts/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLayoutMetrics } from '../hooks/useLayoutMetrics';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { useValidationMessage } from '../hooks/useValidationMessage';
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText } from './AppText';
 import { IconLabel } from './IconLabel';
 
 const HORIZONTAL_PADDING = 14;
@@ -43,15 +44,14 @@ export function TextField<Values extends FieldValues, ParsedValues>({
 }: TextFieldProps<Values, ParsedValues>) {
   const { colors, isDark } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayoutMetrics();
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const errorMessage = useValidationMessage(fieldState.error);
   useAnnouncement(errorMessage);
 
   // The input extends under the label, so that a tap anywhere in the box focuses it.
-  const labelHeight =
-    TYPOGRAPHY.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const labelHeight = TYPOGRAPHY.caption.lineHeight * fontScale;
 
   return (
     <View style={styles.field}>

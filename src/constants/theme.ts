@@ -96,6 +96,8 @@ export const RADIUS = { button: 14, card: 16, sheet: 28, full: 999 } as const;
 
 export const MIN_TOUCH_TARGET = 44;
 export const BUTTON_HEIGHT = 54;
+export const TAB_BAR_HEIGHT = 57;
+export const MAX_FONT_SCALE = 2;
 /** Limits line length on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 560;
 
@@ -125,6 +127,7 @@ export const TYPOGRAPHY = {
   label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16 },
   pill: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  tab: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
   code: { fontSize: 14, lineHeight: 21, fontFamily: MONOSPACE_FONT },
 } as const satisfies Record<string, TextStyle>;
 

@@ -3,9 +3,11 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import type { IconName } from '../constants/icons';
-import { useTheme } from '../contexts/ThemeContext';
+import { TAB_BAR_HEIGHT } from '../constants/theme';
 import { ActivityScreen } from '../screens/main/ActivityScreen';
 import { DevicesScreen } from '../screens/main/DevicesScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
@@ -19,23 +21,27 @@ function createTabOptions(
 ): BottomTabNavigationOptions {
   return {
     title,
-    // The default label on iOS is English in every language.
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => (
       <Icon name={icon} size={25} color={focused ? 'primary' : 'muted'} />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <AppText variant="tab" color={focused ? 'primary' : 'muted'}>
+        {title}
+      </AppText>
     ),
   };
 }
 
 export function TabNavigator() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
       <Tab.Screen

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { REQUEST_KIND_ICONS } from '../../constants/icons';
 import { RADIUS, SPACING, type Theme, type Tone } from '../../constants/theme';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { useAppSelector } from '../../hooks/redux';
 import { useRequestTitle } from '../../hooks/useRequestTitle';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -37,7 +37,7 @@ export const ActivityRow = memo(function ActivityRowView({
 }: ActivityRowProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const isCompact = useIsCompactLayout();
+  const { isCompact } = useLayoutMetrics();
   const title = useRequestTitle(request);
   const deviceName = useAppSelector(
     state => selectDevice(state, request.deviceId)?.name,

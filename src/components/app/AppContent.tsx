@@ -1,15 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/redux';
-import { useIsNavigatorCovered } from '../../hooks/useIsNavigatorCovered';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppNavigator } from '../../navigation/AppNavigator';
 import { createNavigationTheme } from '../../navigation/navigationTheme';
 import { PaywallScreen } from '../../screens/auth/PaywallScreen';
 import { LoadingScreen } from '../../screens/launch/LoadingScreen';
 import { StoredDataScreen } from '../../screens/launch/StoredDataScreen';
-import { layoutStyles } from '../layoutStyles';
 import { RequestSheet } from '../request/RequestSheet';
+import { ConfirmationProvider } from './ConfirmationProvider';
+import { Layer } from './Layer';
 import { NoticeToast } from './NoticeToast';
 import { UnsavedStateLayout } from './UnsavedStateLayout';
 
@@ -18,26 +17,28 @@ export function AppContent() {
   const launchStatus = useAppSelector(state => state.app.launchStatus);
   const isPaywallOpen = useAppSelector(state => state.app.isPaywallOpen);
   const notice = useAppSelector(state => state.app.notice);
-  const isNavigatorCovered = useIsNavigatorCovered();
+  const isSheetOpen = useAppSelector(state => state.sheet.content !== null);
   const navigationTheme = useThemedStyles(createNavigationTheme);
 
   if (launchStatus === 'loading') {
     return <LoadingScreen />;
   }
   if (launchStatus !== 'ready') {
-    return <StoredDataScreen problem={launchStatus} />;
+    return (
+      <ConfirmationProvider>
+        <StoredDataScreen problem={launchStatus} />
+      </ConfirmationProvider>
+    );
   }
   return (
     <NavigationContainer theme={navigationTheme}>
-      <View
-        aria-hidden={isNavigatorCovered}
-        collapsable={false}
-        style={layoutStyles.fill}
-      >
-        <UnsavedStateLayout>
-          <AppNavigator />
-        </UnsavedStateLayout>
-      </View>
+      <Layer isCovered={isPaywallOpen || isSheetOpen}>
+        <ConfirmationProvider>
+          <UnsavedStateLayout>
+            <AppNavigator />
+          </UnsavedStateLayout>
+        </ConfirmationProvider>
+      </Layer>
       {isPaywallOpen && <PaywallScreen />}
       {notice && <NoticeToast notice={notice} />}
       <RequestSheet />

@@ -5,7 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../../constants/icons';
-import { RADIUS, type Tone } from '../../constants/theme';
+import {
+  RADIUS,
+  SPACING,
+  TAB_BAR_HEIGHT,
+  type Tone,
+} from '../../constants/theme';
 import { useAppDispatch } from '../../hooks/redux';
 import { useHaptic } from '../../hooks/useHaptic';
 import { useTimeout } from '../../hooks/useTimeout';
@@ -15,7 +20,6 @@ import { Banner } from '../Banner';
 import { layoutStyles } from '../layoutStyles';
 
 const SUCCESS_DURATION_MS = 5_000;
-const TAB_BAR_CLEARANCE = 62;
 
 interface NoticeAppearance {
   icon: IconName;
@@ -76,7 +80,7 @@ export function NoticeToast({ notice }: { notice: Notice }) {
       style={[
         layoutStyles.column,
         styles.container,
-        { bottom: insets.bottom + TAB_BAR_CLEARANCE },
+        { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.gap },
       ]}
     >
       <View style={styles.shadow}>

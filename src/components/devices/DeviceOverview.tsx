@@ -81,7 +81,7 @@ export function DeviceOverview({ device }: { device: Device }) {
           action={pairAgainAction}
         />
       )}
-      {device.isPasswordStale && (
+      {device.isPasswordStale && !isKeyLost && (
         <Banner
           icon="lock-alert-outline"
           title={t('deviceDetail.passwordStale.title')}

@@ -6,7 +6,7 @@ import {
   useDeviceStatus,
   type DeviceStatus,
 } from '../../hooks/useDeviceStatus';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import type { Device } from '../../types/device';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -25,17 +25,19 @@ const STATUS_DOTS: Record<DeviceStatus, { name: IconName; color: Tone }> = {
 export function DeviceSummary({ device }: { device: Device }) {
   const { t } = useTranslation();
   const status = useDeviceStatus(device.id);
-  const isCompact = useIsCompactLayout();
+  const { isCompact, isTextOnly } = useLayoutMetrics();
   const statusLabel = t(`devices.status.${status}`);
   const modeLabel = t(`common.mode.${device.mode}`);
 
   return (
     <View style={styles.summary}>
-      <IconBadge
-        size="large"
-        icon={OS_ICONS[device.os]}
-        tone={status === 'offline' ? 'muted' : 'primary'}
-      />
+      {!isTextOnly && (
+        <IconBadge
+          size="large"
+          icon={OS_ICONS[device.os]}
+          tone={status === 'offline' ? 'muted' : 'primary'}
+        />
+      )}
       <View style={styles.texts}>
         <AppText variant="rowTitle">{device.name}</AppText>
         <View style={styles.status}>

@@ -1,11 +1,14 @@
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
 
 const ASPECT_RATIO = 240 / 160;
+const WINDOW_HEIGHT_RATIO = 0.18;
 
 /** A phone with a check mark in front of an unlocked laptop. */
-export function UnlockIllustration({ height = 160 }: { height?: number }) {
+export function UnlockIllustration() {
   const { colors, tints } = useTheme();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
   return (
     <Svg
       width={height * ASPECT_RATIO}

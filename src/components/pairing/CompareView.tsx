@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OS_ICONS } from '../../constants/icons';
 import { useAppDispatch } from '../../hooks/redux';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import type { PairingState } from '../../store/slices/pairingSlice';
 import {
   cancelPairing,
@@ -25,11 +26,13 @@ export function CompareView({
   const dispatch = useAppDispatch();
   const { computerName, os, confirmationCode, deadlineMs, isConfirmed } =
     pairing;
+  const { isCompact } = useLayoutMetrics();
   const phase = isConfirmed ? 'confirmed' : 'compare';
 
   return (
     <PairingLayout
       step="compare"
+      isCentered
       footer={
         <>
           <Button
@@ -48,7 +51,7 @@ export function CompareView({
       }
     >
       <StatusMessage
-        graphic={<IconBadge size="hero" icon={OS_ICONS[os]} />}
+        graphic={!isCompact && <IconBadge size="hero" icon={OS_ICONS[os]} />}
         title={t(`pairing.${phase}.title`)}
         message={t(`pairing.${phase}.message`, { name: computerName })}
       />

@@ -16,6 +16,7 @@ export function ConnectingView({
   return (
     <PairingLayout
       step="scan"
+      isCentered
       footer={
         <Button
           variant="secondary"

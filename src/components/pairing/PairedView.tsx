@@ -51,6 +51,7 @@ export function PairedView({ deviceId, hasDuplicateName }: PairedViewProps) {
   return (
     <PairingLayout
       step="compare"
+      isCentered
       footer={
         <Button
           label={t('common.done')}

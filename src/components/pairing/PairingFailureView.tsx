@@ -40,6 +40,7 @@ export function PairingFailureView({
   return (
     <PairingLayout
       step={step}
+      isCentered
       footer={
         <>
           {destination === 'systemSettings' && <OpenSettingsButton />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, type Theme } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { layoutStyles } from '../layoutStyles';
 import { StackScreen } from '../StackScreen';
 
 const STEPS = ['options', 'install', 'scan', 'compare'] as const;
@@ -12,9 +13,16 @@ export type PairingStep = (typeof STEPS)[number];
 interface PairingLayoutProps extends PropsWithChildren {
   step: PairingStep;
   footer: ReactNode;
+  /** Centers `children` between the progress bar and `footer`. */
+  isCentered?: boolean;
 }
 
-export function PairingLayout({ step, footer, children }: PairingLayoutProps) {
+export function PairingLayout({
+  step,
+  footer,
+  isCentered = false,
+  children,
+}: PairingLayoutProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const stepIndex = STEPS.indexOf(step);
@@ -39,7 +47,9 @@ export function PairingLayout({ step, footer, children }: PairingLayoutProps) {
           />
         ))}
       </View>
-      {children}
+      <View style={isCentered ? layoutStyles.centered : layoutStyles.sections}>
+        {children}
+      </View>
     </StackScreen>
   );
 }

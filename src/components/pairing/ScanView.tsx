@@ -114,6 +114,7 @@ function CameraProblemView({
   return (
     <PairingLayout
       step="scan"
+      isCentered
       footer={
         <>
           <Button

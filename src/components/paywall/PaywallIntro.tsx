@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/redux';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -13,11 +13,9 @@ const FEATURES = [
   { name: 'anywhere', icon: 'cloud-outline' },
 ] as const;
 
-const ILLUSTRATION_HEIGHT_RATIO = 0.16;
-
 export function PaywallIntro({ hasFeatureList }: { hasFeatureList: boolean }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+
   const hasDevices = useAppSelector(state => state.devices.length > 0);
   const title = t(hasDevices ? 'paywall.returningTitle' : 'paywall.title');
   useAnnouncement(title);
@@ -25,7 +23,7 @@ export function PaywallIntro({ hasFeatureList }: { hasFeatureList: boolean }) {
   return (
     <View style={styles.intro}>
       <View style={styles.hero}>
-        <UnlockIllustration height={height * ILLUSTRATION_HEIGHT_RATIO} />
+        <UnlockIllustration />
         <AppText role="heading" variant="title" isCentered style={styles.title}>
           {title}
         </AppText>

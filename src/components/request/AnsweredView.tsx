@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useAutoDismissSheet } from '../../hooks/useAutoDismissSheet';
 import { useHaptic } from '../../hooks/useHaptic';
 import { useRequestTitle } from '../../hooks/useRequestTitle';
@@ -22,17 +24,21 @@ export function AnsweredView({
 
   return (
     <SheetLayout footer={<DismissButton label={t('common.done')} />}>
-      <StatusMessage
-        graphic={
-          isApproved ? (
-            <SuccessMark />
-          ) : (
-            <IconBadge size="hero" tone="danger" icon="close" />
-          )
-        }
-        title={t(`request.results.${result}`)}
-        message={`${device.name} · ${requestTitle}`}
-      />
+      <View style={styles.result}>
+        <StatusMessage
+          graphic={
+            isApproved ? (
+              <SuccessMark />
+            ) : (
+              <IconBadge size="hero" tone="danger" icon="close" />
+            )
+          }
+          title={t(`request.results.${result}`)}
+          message={`${device.name} · ${requestTitle}`}
+        />
+      </View>
     </SheetLayout>
   );
 }
+
+const styles = StyleSheet.create({ result: { paddingVertical: SPACING.gap } });

@@ -7,7 +7,6 @@ import { DeviceOverview } from '../../components/devices/DeviceOverview';
 import { SshHostSection } from '../../components/devices/SshHostSection';
 import { ListGroup } from '../../components/ListGroup';
 import { StackScreen } from '../../components/StackScreen';
-import { UnsavedEditsGuard } from '../../components/UnsavedEditsGuard';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch } from '../../hooks/redux';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -18,6 +17,7 @@ import {
 } from '../../hooks/useDeviceForm';
 import { useFormHeader } from '../../hooks/useFormHeader';
 import { usePresenceUpdates } from '../../hooks/usePresenceUpdates';
+import { useUnsavedEditsGuard } from '../../hooks/useUnsavedEditsGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { saveDevice } from '../../store/thunks/deviceThunks';
 import { unpairDevice } from '../../store/thunks/unpairThunks';
@@ -49,8 +49,9 @@ function DeviceEditor({ device }: { device: Device }) {
     }
   });
 
+  useUnsavedEditsGuard(isDirty);
   useFormHeader({
-    title: device.name,
+    title: t('deviceDetail.title'),
     canSave: isDirty && Object.keys(errors).length === 0,
     isSaved: wasSaved && !isDirty,
     onSave: submitForm,
@@ -71,7 +72,6 @@ function DeviceEditor({ device }: { device: Device }) {
           onConfirm={() => dispatch(unpairDevice(device.id))}
         />
       </ListGroup>
-      <UnsavedEditsGuard isDirty={isDirty} />
     </StackScreen>
   );
 }

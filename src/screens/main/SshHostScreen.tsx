@@ -7,12 +7,12 @@ import { ListGroup } from '../../components/ListGroup';
 import { Section } from '../../components/Section';
 import { StackScreen } from '../../components/StackScreen';
 import { TextField } from '../../components/TextField';
-import { UnsavedEditsGuard } from '../../components/UnsavedEditsGuard';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDevice } from '../../hooks/useDevice';
 import { useFormHeader } from '../../hooks/useFormHeader';
 import { useSshHost } from '../../hooks/useSshHost';
+import { useUnsavedEditsGuard } from '../../hooks/useUnsavedEditsGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectSshHosts } from '../../store/selectors/deviceSelectors';
 import { deleteSshHost, saveSshHost } from '../../store/thunks/deviceThunks';
@@ -46,6 +46,7 @@ export function SshHostScreen({ route }: ScreenProps<'SshHost'>) {
   const isDeleted = !device || (!isNewHost && !sshHost);
   const isClosing = isSubmitted || isDeleted;
   const hasUnsavedEdits = formState.isDirty && !isClosing;
+  useUnsavedEditsGuard(hasUnsavedEdits);
   useCloseScreen(isClosing);
   useFormHeader({
     title: t(isNewHost ? 'sshHosts.addTitle' : 'sshHosts.editTitle'),
@@ -99,7 +100,6 @@ export function SshHostScreen({ route }: ScreenProps<'SshHost'>) {
           />
         </ListGroup>
       )}
-      <UnsavedEditsGuard isDirty={hasUnsavedEdits} />
     </StackScreen>
   );
 }

@@ -1,9 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_REGULAR_WIDTH = 340;
-
-/** True on a narrow screen or with large text, where side-by-side content must stack. */
-export function useIsCompactLayout(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
-}
