@@ -1,10 +1,12 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { BiometricStatus } from '../../services/keychainService';
 import type {
   PermissionName,
   PermissionStatus,
 } from '../../services/permissionService';
 import type { Notice } from '../../types/notice';
+import { allDataDeleted, devicePaired } from './sharedActions';
+import { requestShown } from './sheetSlice';
 
 /** With `unreadableData` and `newerData` the stored state is neither loaded nor overwritten. */
 export type LaunchStatus = 'loading' | 'ready' | 'unreadableData' | 'newerData';
@@ -67,6 +69,16 @@ export const appSlice = createSlice({
       app.notice = null;
     },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(requestShown, (app, { payload: request }) => {
+        if (app.notice?.deviceId === request.deviceId) {
+          app.notice = null;
+        }
+      })
+      .addMatcher(isAnyOf(devicePaired, allDataDeleted), app => {
+        app.notice = null;
+      }),
 });
 
 export const {
