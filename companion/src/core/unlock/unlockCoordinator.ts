@@ -113,7 +113,7 @@ export class UnlockCoordinator {
     if (!this.unlocks.delete(unlock)) {
       return;
     }
-    unlock.resolveResult(result);
+    unlock.reportResult(result);
     for (const request of this.listUnlockRequests(unlock)) {
       if (result.outcome === 'expired') {
         this.removeRequest(request, result);
