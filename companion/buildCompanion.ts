@@ -4,6 +4,10 @@ import { isBuiltin } from 'node:module';
 import path from 'node:path';
 
 const CHUNK_DIRECTORY = 'chunks';
+const RELEASE_ENTRY_POINTS = {
+  unlatch: 'src/main.ts',
+  'unlatch-askpass': 'src/askpass/main.ts',
+};
 
 /** Bundled CommonJS packages load Node's built-in modules with `require`, which ES modules lack. */
 const REQUIRE_BANNER = [
@@ -24,18 +28,21 @@ function assertSelfContained(metafile: Metafile): void {
   }
 }
 
-/** Writes `unlatch.js`, `unlatch-askpass.js` and the chunks that they load on demand. */
-export async function buildCompanion(outputDirectory: string): Promise<void> {
+/**
+ * Writes `<name>.js` for each of `entryPoints`, and the chunks that they load on demand.
+ * A relative entry path starts at the companion's directory.
+ */
+export async function buildCompanion(
+  outputDirectory: string,
+  entryPoints: Record<string, string> = RELEASE_ENTRY_POINTS,
+): Promise<void> {
   await rm(path.join(outputDirectory, CHUNK_DIRECTORY), {
     recursive: true,
     force: true,
   });
   const { metafile } = await build({
     absWorkingDir: __dirname,
-    entryPoints: {
-      unlatch: 'src/main.ts',
-      'unlatch-askpass': 'src/askpass/main.ts',
-    },
+    entryPoints,
     outdir: path.resolve(outputDirectory),
     chunkNames: `${CHUNK_DIRECTORY}/[name]-[hash]`,
     bundle: true,
