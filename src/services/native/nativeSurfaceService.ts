@@ -4,11 +4,14 @@ import { createEventSource } from './nativeEvents';
 
 const ACTION_URL_PATTERN = /^unlatch:\/\/(unlock|wake)\/?(\?[^#]{0,512})?$/;
 
-/** Parses `unlatch://<unlock or wake>[?device=<id>]`. Returns null for any other URL. */
-function parseActionUrl(url: string, isTrusted: boolean): SurfaceAction | null {
+/**
+ * Parses `unlatch://<unlock or wake>[?device=<id>]`. Any other URL is reported as `open`: it has
+ * brought the app to the foreground, where a pending request would otherwise start direct unlock.
+ */
+function parseActionUrl(url: string, isTrusted: boolean): SurfaceAction {
   const match = ACTION_URL_PATTERN.exec(url.toLowerCase());
   if (!match) {
-    return null;
+    return { action: 'open', deviceId: null, isTrusted };
   }
   const [, action, query] = match;
   return {
@@ -33,14 +36,12 @@ export function createNativeSurfaceService(): SurfaceService {
       ),
 
     onAction(listener) {
-      function handleUrl(url: string, isTrusted: boolean): void {
-        const action = parseActionUrl(url, isTrusted);
-        if (action) {
-          listener(action);
-        }
-      }
-      const unsubscribeTrusted = onTrustedUrl(url => handleUrl(url, true));
-      const unsubscribeUntrusted = onUntrustedUrl(url => handleUrl(url, false));
+      const unsubscribeTrusted = onTrustedUrl(url =>
+        listener(parseActionUrl(url, true)),
+      );
+      const unsubscribeUntrusted = onUntrustedUrl(url =>
+        listener(parseActionUrl(url, false)),
+      );
       return () => {
         unsubscribeTrusted();
         unsubscribeUntrusted();
