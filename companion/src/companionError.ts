@@ -28,10 +28,23 @@ export class CompanionError extends Error {
   }
 }
 
-export function createNotPairedError(user: string): CompanionError {
+/** Returns the sentence that tells the owner to run `subcommand` with administrator rights. */
+export function formatRunInstruction(
+  os: OperatingSystem,
+  subcommand: string,
+): string {
+  return os === 'windows'
+    ? `Run "unlatch ${subcommand}" as administrator.`
+    : `Run "sudo unlatch ${subcommand}".`;
+}
+
+export function createNotPairedError(
+  os: OperatingSystem,
+  user: string,
+): CompanionError {
   return new CompanionError(
     'notPaired',
-    `No phone is paired for ${sanitizeText(user)}. Run "unlatch pair" first.`,
+    `No phone is paired for ${sanitizeText(user)}. ${formatRunInstruction(os, 'pair')}`,
   );
 }
 

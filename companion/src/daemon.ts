@@ -69,12 +69,10 @@ function reportPairedUsers(
 /** Appends the cleanup of each component to `cleanups` as soon as that component has started. */
 async function startComponents(
   dependencies: DaemonDependencies,
+  logger: FileLogger,
   cleanups: Cleanup[],
 ): Promise<Companion> {
-  const { platform, network, crypto, clock, stateDirectory } = dependencies;
-  await platform.prepareStateDirectory(stateDirectory);
-  const logger = new FileLogger(stateDirectory, clock);
-  cleanups.push(() => logger.flush());
+  const { platform, network, crypto, stateDirectory } = dependencies;
 
   // The listener is the lock on stateDirectory, so it starts before the state file is opened.
   const localServer = new LocalServer(dependencies, logger);
@@ -127,7 +125,10 @@ async function startComponents(
 export async function startDaemon(
   dependencies: DaemonDependencies,
 ): Promise<Daemon> {
-  const cleanups: Cleanup[] = [];
+  const { platform, stateDirectory, clock } = dependencies;
+  await platform.prepareStateDirectory(stateDirectory);
+  const logger = new FileLogger(stateDirectory, clock);
+  const cleanups: Cleanup[] = [() => logger.flush()];
 
   async function runCleanups(): Promise<void> {
     for (const cleanup of cleanups.splice(0).reverse()) {
@@ -136,10 +137,11 @@ export async function startDaemon(
   }
 
   try {
-    const companion = await startComponents(dependencies, cleanups);
+    const companion = await startComponents(dependencies, logger, cleanups);
     const { lanPort } = companion.dependencies;
     return { companion, lanPort, stop: runCleanups };
   } catch (error) {
+    logger.logEvent('daemonFailed', { error: getErrorMessage(error) });
     await runCleanups();
     throw error;
   }

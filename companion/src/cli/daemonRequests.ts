@@ -58,6 +58,6 @@ export function listPhones(
 
 export async function assertPaired(context: CliContext, user: string) {
   if ((await listPhones(context, user)).length === 0) {
-    throw createNotPairedError(user);
+    throw createNotPairedError(context.platform.os, user);
   }
 }

@@ -1,9 +1,11 @@
+import type { OperatingSystem } from '@unlatch/protocol';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { connect } from 'node:net';
 import {
   CompanionError,
   createPermissionError,
+  formatRunInstruction,
   getErrorMessage,
 } from '../companionError';
 import type { DoctorCheck } from '../platform/platform';
@@ -17,11 +19,20 @@ import {
 
 const PORT_TIMEOUT_MS = 3_000;
 
-function checkPhones(user: string, phones: PhoneSummary[]): DoctorCheck {
+function checkPhones(
+  os: OperatingSystem,
+  user: string,
+  phones: PhoneSummary[],
+): DoctorCheck {
   const name = 'Phones';
   if (phones.length === 0) {
     const detail = `No phone is paired for ${user}.`;
-    return { status: 'warning', name, detail, fix: 'Run "unlatch pair".' };
+    return {
+      status: 'warning',
+      name,
+      detail,
+      fix: formatRunInstruction(os, 'pair'),
+    };
   }
   if (phones.some(phone => phone.isPasswordStale)) {
     const detail = `The stored password of ${user} is out of date.`;
@@ -29,7 +40,7 @@ function checkPhones(user: string, phones: PhoneSummary[]): DoctorCheck {
       status: 'failed',
       name,
       detail,
-      fix: 'Run "unlatch set-password".',
+      fix: formatRunInstruction(os, 'set-password'),
     };
   }
   const phoneNames = phones.map(phone => phone.phoneName).join(', ');
@@ -144,7 +155,7 @@ export async function checkRunningDaemon(
 ): Promise<DoctorCheck[]> {
   return [
     { status: 'passed', name: 'Service', detail: 'Unlatch is running.' },
-    checkPhones(user, await listPhones(context, user)),
+    checkPhones(context.platform.os, user, await listPhones(context, user)),
     await checkPort(status.lanPort),
     checkDiscovery(status),
     checkRelay(status),

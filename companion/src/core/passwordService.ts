@@ -111,7 +111,7 @@ export class PasswordService {
   private getUserPairings(user: string): Pairing[] {
     const pairings = this.repository.listUserPairings(user);
     if (pairings.length === 0) {
-      throw createNotPairedError(user);
+      throw createNotPairedError(this.context.platform.os, user);
     }
     return pairings;
   }

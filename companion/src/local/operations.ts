@@ -81,7 +81,7 @@ function unpairPhone(
     .listUserPairings(user)
     .find(candidate => candidate.phoneId === phoneId);
   if (pairing === undefined) {
-    throw createNotPairedError(user);
+    throw createNotPairedError(companion.dependencies.platform.os, user);
   }
   companion.pairing.unpairPhone(pairing);
 }

@@ -28,7 +28,7 @@ function warnWhenRelayIsOffline(
       events.off('connectionChange', checkRelay);
       connection.sendResponse({
         type: 'warning',
-        message: `Cloud is not available. ${status.reason} Wi-Fi pairing still works.`,
+        message: `${status.reason} Wi-Fi pairing still works.`,
       });
     }
   }

@@ -1,4 +1,5 @@
-import { formatSshTarget } from '@unlatch/protocol';
+import { formatSshTarget, type OperatingSystem } from '@unlatch/protocol';
+import { formatRunInstruction } from '../companionError';
 import type { Companion } from '../core/companion';
 import { listSshHostsWithPassword } from '../core/credentials';
 import type { UnlockParameters } from '../core/unlock/pendingUnlock';
@@ -20,10 +21,16 @@ const MESSAGES_BY_OUTCOME: Record<UnlockOutcome, string> = {
   noEntitlement: 'Your Unlatch subscription is not active.',
   invalidKey: 'Your phone has the wrong key. Pair it again.',
   noCredential: 'No paired phone holds this password.',
-  stalePassword:
-    'The stored password is out of date. Run "unlatch set-password".',
+  stalePassword: 'The stored password is out of date.',
   rateLimited: 'Too many requests. Try again in a moment.',
 };
+
+function formatOutcome(os: OperatingSystem, outcome: UnlockOutcome): string {
+  const message = MESSAGES_BY_OUTCOME[outcome];
+  return outcome === 'stalePassword'
+    ? `${message} ${formatRunInstruction(os, 'set-password')}`
+    : message;
+}
 
 /** Returns the first of `user`'s SSH hosts that has a stored password. */
 export function findDefaultSshHost(
@@ -80,7 +87,7 @@ function needsVerification(
 
 /** Writes synchronously unless the password needs verification. */
 async function sendResult(
-  { passwords }: Companion,
+  { passwords, dependencies }: Companion,
   connection: LocalConnection,
   request: UnlockRequest,
   result: UnlockResult,
@@ -93,7 +100,7 @@ async function sendResult(
   connection.sendFinalResponse({
     type: 'result',
     outcome,
-    message: MESSAGES_BY_OUTCOME[outcome],
+    message: formatOutcome(dependencies.platform.os, outcome),
     password:
       outcome === 'approved' && mayReceivePassword(caller, request)
         ? checkedResult.password

@@ -1,3 +1,4 @@
+import { createNotPairedError } from '../../companionError';
 import type { CliContext } from '../cliContext';
 import { listPhones, type PhoneSummary } from '../daemonRequests';
 
@@ -30,7 +31,7 @@ export async function runPhonesCommand(context: CliContext): Promise<void> {
   const phones = await listPhones(context, user);
   console.log(
     phones.length === 0
-      ? `No phone is paired for ${user}. Run "unlatch pair" to add one.`
+      ? createNotPairedError(context.platform.os, user).message
       : formatPhoneTable(phones),
   );
 }

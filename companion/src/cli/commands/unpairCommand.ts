@@ -44,7 +44,7 @@ export async function runUnpairCommand(
   const user = await context.platform.resolveUser(context.typedUser);
   const phones = await listPhones(context, user);
   if (phones.length === 0) {
-    throw createNotPairedError(user);
+    throw createNotPairedError(context.platform.os, user);
   }
   const selectedPhones = shouldUnpairAll
     ? phones
