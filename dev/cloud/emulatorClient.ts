@@ -2,18 +2,9 @@ import { createFirebaseClient, type FirebaseClient } from '@unlatch/relay';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import { getApps } from 'firebase/app';
 import { EMULATOR_CONFIG, parseCloudAddress } from './cloudAddress';
 
-/** Takes the lowest unused index, so that a restarted app finds its persisted session. */
-function findUnusedAppName(prefix: string): string {
-  const usedNames = getApps().map(app => app.name);
-  let index = 0;
-  while (usedNames.includes(`${prefix}-${index}`)) {
-    index += 1;
-  }
-  return `${prefix}-${index}`;
-}
+let clientCount = 0;
 
 export function createEmulatorClient(
   address: string,
@@ -21,8 +12,9 @@ export function createEmulatorClient(
 ): FirebaseClient {
   const { host, authPort, firestorePort, functionsPort } =
     parseCloudAddress(address);
+  clientCount += 1;
   const client = createFirebaseClient(EMULATOR_CONFIG, {
-    appName: findUnusedAppName(persistence ? 'persistent' : 'ephemeral'),
+    appName: persistence ? 'persistent' : `ephemeral-${clientCount}`,
     persistence,
   });
   connectAuthEmulator(client.auth, `http://${host}:${authPort}`, {

@@ -23,7 +23,7 @@ export interface FirebaseClient {
 }
 
 export interface SessionOptions {
-  /** Unique among the open clients of a process. It is part of the persisted session's key. */
+  /** Identifies the session in `persistence`, also the in-memory one. Open clients must not share it. */
   appName: string;
   persistence?: Persistence;
 }

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { InboxContents } from '../../../dev/cloud/inbox';
-import { WAIT_TIMEOUT_MS } from '../waitUntil';
-
-const POLL_INTERVAL_MS = 25;
+import type { Push } from '../../../functions/src/dependencies';
+import { waitUntil } from '../waitUntil';
 
 export function getCloudAddress(): string {
   return process.env.UNLATCH_TEST_CLOUD_ADDRESS;
@@ -19,32 +17,22 @@ export async function readInbox(): Promise<InboxContents> {
   return response.json();
 }
 
-async function waitForInboxEntry<Entry>(
-  description: string,
-  findEntry: (inbox: InboxContents) => Entry | undefined,
-): Promise<Entry> {
-  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-  while (Date.now() < deadlineMs) {
-    const entry = findEntry(await readInbox());
-    if (entry !== undefined) {
-      return entry;
-    }
-    await sleep(POLL_INTERVAL_MS);
-  }
-  throw new Error(`no ${description} after ${WAIT_TIMEOUT_MS} ms`);
-}
-
 /** Resolves the code in the latest mail to `email`. */
-export function waitForSignInCode(email: string) {
-  return waitForInboxEntry(
-    `mail to ${email}`,
-    ({ mails }) => mails.findLast(mail => mail.to === email)?.code,
-  );
+export async function waitForSignInCode(email: string) {
+  let code: string;
+  await waitUntil(async () => {
+    code = (await readInbox()).mails.findLast(({ to }) => to === email)?.code;
+    return code !== undefined;
+  });
+  return code;
 }
 
 /** Resolves the latest push to `token`. */
-export function waitForPush(token: string) {
-  return waitForInboxEntry(`push to ${token}`, ({ pushes }) =>
-    pushes.findLast(push => push.token === token),
-  );
+export async function waitForPush(token: string) {
+  let push: Push;
+  await waitUntil(async () => {
+    push = (await readInbox()).pushes.findLast(sent => sent.token === token);
+    return push !== undefined;
+  });
+  return push;
 }

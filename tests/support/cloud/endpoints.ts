@@ -79,7 +79,6 @@ export function connectCompanion({
   const clock = new OffsetClock();
   const received = [];
   const statuses = [];
-  const logger = { logEvent: jest.fn() };
   const connectRelay = createEmulatorRelayConnector(address, {
     ...DEFAULT_RELAY_TIMING,
     clock,
@@ -87,7 +86,7 @@ export function connectCompanion({
   const relay = connectRelay({
     relaySecret: identity.secretBytes,
     companionId: identity.endpointId,
-    logger,
+    logger: { logEvent() {} },
     onEnvelope: (envelope, isFromFirstSnapshot) =>
       received.push({ ...envelope, isFromFirstSnapshot }),
     onStatusChange: status => statuses.push(status.state),
@@ -97,7 +96,6 @@ export function connectCompanion({
     ...identity,
     relay,
     clock,
-    logger,
     received,
     statuses,
     waitForStatus: state => waitUntil(() => statuses.at(-1) === state),
