@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLayoutMetrics } from '../hooks/useLayoutMetrics';
 import { AppText } from './AppText';
 
 interface StatusMessageProps {
@@ -19,10 +20,11 @@ export function StatusMessage({
   message,
   announcement = title,
 }: StatusMessageProps) {
+  const { isTextOnly } = useLayoutMetrics();
   useAnnouncement(announcement);
   return (
     <View style={styles.container}>
-      {graphic && (
+      {graphic && !isTextOnly && (
         <View aria-hidden style={styles.graphic}>
           {graphic}
         </View>

@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { Divider } from './Divider';
 import { layoutStyles } from './layoutStyles';
 
+/** The header does not scroll, so it must stay short. */
+const MAX_SUBTITLE_SCALE = 1.3;
+
 interface TabScreenProps extends PropsWithChildren {
   title: string;
   subtitle: string;
@@ -32,7 +35,11 @@ export function TabScreen({
           <AppText role="heading" variant="title">
             {title}
           </AppText>
-          <AppText variant="detail" color="muted">
+          <AppText
+            variant="detail"
+            color="muted"
+            maxFontSizeMultiplier={MAX_SUBTITLE_SCALE}
+          >
             {subtitle}
           </AppText>
         </View>

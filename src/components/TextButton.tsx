@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { TextVariant, Tone } from '../constants/theme';
+import { SPACING, type TextVariant, type Tone } from '../constants/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -35,5 +35,9 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center' },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACING.small,
+  },
 });

@@ -10,7 +10,7 @@ interface LayoutMetrics {
   fontScale: number;
   /** True on a narrow screen or with large text, where side-by-side content must stack. */
   isCompact: boolean;
-  /** True with very large text, where rows omit their icons so that a word fits on a line. */
+  /** True with very large text, which needs the space of decorative icons and illustrations. */
   isTextOnly: boolean;
 }
 

@@ -63,7 +63,6 @@ function addDeviceWithProblems(state: RootState): void {
       name: LONG_NAME,
       mode: 'cloud',
       synced: { sequence: 1, mode: 'wifi' },
-      isUnlockKeyLost: true,
       isPasswordStale: true,
       macAddress: undefined,
       broadcastAddr: undefined,
@@ -104,6 +103,10 @@ export const DEVICE_DETAIL_SCENARIOS: Scenario[] = [
       driver.fillField('deviceDetail.wake.macAddress', '12:34'),
     ),
     height: 1050,
+  },
+  {
+    ...createDetailScenario('deviceDetail-keyLost'),
+    prepareState: state => addDevice(state, { isUnlockKeyLost: true }),
   },
   createDetailScenario('deviceDetail-discard', async driver => {
     await driver.fillField('deviceDetail.name', 'Office');

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../../constants/icons';
 import {
+  MAX_CONTENT_WIDTH,
   RADIUS,
   SPACING,
   TAB_BAR_HEIGHT,
@@ -17,7 +18,6 @@ import { useTimeout } from '../../hooks/useTimeout';
 import { noticeDismissed } from '../../store/slices/appSlice';
 import type { Notice, NoticeCode } from '../../types/notice';
 import { Banner } from '../Banner';
-import { layoutStyles } from '../layoutStyles';
 
 const SUCCESS_DURATION_MS = 5_000;
 
@@ -74,38 +74,54 @@ export function NoticeToast({ notice }: { notice: Notice }) {
   }
 
   return (
-    <Animated.View
-      entering={FadeInDown}
-      exiting={FadeOut}
+    <View
       style={[
-        layoutStyles.column,
+        StyleSheet.absoluteFill,
         styles.container,
-        { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.gap },
+        {
+          paddingTop: insets.top + SPACING.gap,
+          paddingBottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.gap,
+        },
       ]}
     >
-      <View style={styles.shadow}>
-        <Banner
-          icon={icon}
-          tone={tone}
-          title={t(`notices.${code}.title`, { name: deviceName })}
-          message={t(`notices.${code}.message`, { name: deviceName })}
-          action={
-            action && {
-              label: t(`notices.actions.${action}`),
-              onPress: runAction,
+      <Animated.View
+        entering={FadeInDown}
+        exiting={FadeOut}
+        style={styles.toast}
+      >
+        <ScrollView alwaysBounceVertical={false} style={styles.scrollView}>
+          <Banner
+            icon={icon}
+            tone={tone}
+            title={t(`notices.${code}.title`, { name: deviceName })}
+            message={t(`notices.${code}.message`, { name: deviceName })}
+            action={
+              action && {
+                label: t(`notices.actions.${action}`),
+                onPress: runAction,
+              }
             }
-          }
-          onDismiss={dismissNotice}
-        />
-      </View>
-    </Animated.View>
+            onDismiss={dismissNotice}
+          />
+        </ScrollView>
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', pointerEvents: 'box-none' },
-  shadow: {
+  container: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.gap,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
     borderRadius: RADIUS.card,
     boxShadow: '0 6px 24px rgba(0, 0, 0, 0.2)',
   },
+  scrollView: { flexGrow: 0, borderRadius: RADIUS.card },
 });

@@ -3,12 +3,16 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
 
 const ASPECT_RATIO = 240 / 160;
+const MAX_HEIGHT = 160;
 const WINDOW_HEIGHT_RATIO = 0.18;
 
 /** A phone with a check mark in front of an unlocked laptop. */
 export function UnlockIllustration() {
   const { colors, tints } = useTheme();
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const height = Math.min(
+    MAX_HEIGHT,
+    useWindowDimensions().height * WINDOW_HEIGHT_RATIO,
+  );
   return (
     <Svg
       width={height * ASPECT_RATIO}
