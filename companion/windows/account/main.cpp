@@ -30,9 +30,7 @@ namespace {
 
 using NetApiBuffer = std::unique_ptr<BYTE, Deleter<NetApiBufferFree>>;
 
-void PrintLine(const std::wstring& line) {
-  std::puts(EncodeUtf8(line).c_str());
-}
+void PrintLine(const std::wstring& line) { std::puts(EncodeUtf8(line).c_str()); }
 
 std::optional<std::wstring> FindOnlineIdentity(const wchar_t* name) {
   BYTE* buffer = nullptr;
@@ -53,8 +51,8 @@ void PrintLocalAccounts() {
   DWORD user_count = 0;
   DWORD total_count = 0;
   const NET_API_STATUS status =
-      NetUserEnum(nullptr, 0, FILTER_NORMAL_ACCOUNT, &buffer,
-                  MAX_PREFERRED_LENGTH, &user_count, &total_count, nullptr);
+      NetUserEnum(nullptr, 0, FILTER_NORMAL_ACCOUNT, &buffer, MAX_PREFERRED_LENGTH, &user_count,
+                  &total_count, nullptr);
   const NetApiBuffer buffer_owner(buffer);
   if (status != NERR_Success) {
     ThrowError(status, "NetUserEnum");
@@ -77,15 +75,13 @@ SecretText ReadPassword() {
   return DecodeSecretUtf8(GetView(bytes));
 }
 
-DWORD AttemptLogon(const std::wstring& domain, const std::wstring& name,
-                   SecretText password) {
+DWORD AttemptLogon(const std::wstring& domain, const std::wstring& name, SecretText password) {
   password.push_back(L'\0');
   HANDLE token = nullptr;
   // The sign-in screen's logon type, which also accepts cached domain
   // credentials while the domain controller is unreachable.
-  if (!LogonUserW(name.c_str(), domain.c_str(), password.data(),
-                  LOGON32_LOGON_INTERACTIVE, LOGON32_PROVIDER_DEFAULT,
-                  &token)) {
+  if (!LogonUserW(name.c_str(), domain.c_str(), password.data(), LOGON32_LOGON_INTERACTIVE,
+                  LOGON32_PROVIDER_DEFAULT, &token)) {
     return GetLastError();
   }
   CloseHandle(token);
@@ -102,8 +98,7 @@ void RunCommand(const std::vector<std::wstring>& arguments) {
   } else if (arguments.size() == 1 && arguments[0] == L"list") {
     PrintLocalAccounts();
   } else if (arguments.size() == 3 && arguments[0] == L"log-on") {
-    const DWORD error_code =
-        AttemptLogon(arguments[1], arguments[2], ReadPassword());
+    const DWORD error_code = AttemptLogon(arguments[1], arguments[2], ReadPassword());
     PrintLine(std::to_wstring(error_code));
   } else {
     throw std::invalid_argument(

@@ -14,8 +14,7 @@ struct Sid {
 
 std::wstring FormatSid(Sid sid) {
   wchar_t* text = nullptr;
-  CheckSuccess(ConvertSidToStringSidW(sid.bytes, &text),
-               "ConvertSidToStringSidW");
+  CheckSuccess(ConvertSidToStringSidW(sid.bytes, &text), "ConvertSidToStringSidW");
   const LocalPointer<wchar_t> text_owner(text);
   return text;
 }
@@ -26,19 +25,16 @@ Sid ReadTokenUser(HANDLE token) {
     Sid sid_storage;
   } buffer;
   DWORD size = 0;
-  CheckSuccess(
-      GetTokenInformation(token, TokenUser, &buffer, sizeof(buffer), &size),
-      "GetTokenInformation");
+  CheckSuccess(GetTokenInformation(token, TokenUser, &buffer, sizeof(buffer), &size),
+               "GetTokenInformation");
   Sid sid = {};
-  CheckSuccess(CopySid(sizeof(sid), sid.bytes, buffer.token_user.User.Sid),
-               "CopySid");
+  CheckSuccess(CopySid(sizeof(sid), sid.bytes, buffer.token_user.User.Sid), "CopySid");
   return sid;
 }
 
 Sid ReadProcessUser(HANDLE process) {
   HANDLE token = nullptr;
-  CheckSuccess(OpenProcessToken(process, TOKEN_QUERY, &token),
-               "OpenProcessToken");
+  CheckSuccess(OpenProcessToken(process, TOKEN_QUERY, &token), "OpenProcessToken");
   const UniqueHandle token_owner(token);
   return ReadTokenUser(token);
 }
@@ -49,9 +45,9 @@ Account GetAccount(Sid sid) {
   DWORD name_length = ARRAYSIZE(name);
   DWORD domain_length = ARRAYSIZE(domain);
   SID_NAME_USE sid_type;
-  CheckSuccess(LookupAccountSidW(nullptr, sid.bytes, name, &name_length, domain,
-                                 &domain_length, &sid_type),
-               "LookupAccountSidW");
+  CheckSuccess(
+      LookupAccountSidW(nullptr, sid.bytes, name, &name_length, domain, &domain_length, &sid_type),
+      "LookupAccountSidW");
   return {FormatSid(sid), std::wstring(domain) + L'\\' + name};
 }
 
@@ -69,17 +65,11 @@ std::wstring QualifyName(const std::wstring& name) {
 
 }  // namespace
 
-std::wstring GetTokenSid(HANDLE token) {
-  return FormatSid(ReadTokenUser(token));
-}
+std::wstring GetTokenSid(HANDLE token) { return FormatSid(ReadTokenUser(token)); }
 
-std::wstring GetProcessSid(HANDLE process) {
-  return FormatSid(ReadProcessUser(process));
-}
+std::wstring GetProcessSid(HANDLE process) { return FormatSid(ReadProcessUser(process)); }
 
-Account GetCurrentAccount() {
-  return GetAccount(ReadProcessUser(GetCurrentProcess()));
-}
+Account GetCurrentAccount() { return GetAccount(ReadProcessUser(GetCurrentProcess())); }
 
 std::optional<Account> FindAccount(const std::wstring& name) {
   Sid sid = {};
@@ -87,9 +77,8 @@ std::optional<Account> FindAccount(const std::wstring& name) {
   wchar_t domain[UNLEN + 1];
   DWORD domain_length = ARRAYSIZE(domain);
   SID_NAME_USE sid_type;
-  const bool is_found =
-      LookupAccountNameW(nullptr, QualifyName(name).c_str(), sid.bytes,
-                         &sid_size, domain, &domain_length, &sid_type);
+  const bool is_found = LookupAccountNameW(nullptr, QualifyName(name).c_str(), sid.bytes, &sid_size,
+                                           domain, &domain_length, &sid_type);
   if (!is_found || sid_type != SidTypeUser) {
     return std::nullopt;
   }

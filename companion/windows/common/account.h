@@ -13,6 +13,8 @@ struct Account {
   // "DOMAIN\name" as Windows spells it. The domain of a local account is the
   // computer's name.
   std::wstring qualified_name;
+
+  bool operator==(const Account&) const = default;
 };
 
 std::wstring GetTokenSid(HANDLE token);

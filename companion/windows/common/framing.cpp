@@ -40,12 +40,10 @@ SecretBytes EncodeFrame(std::string_view payload) {
 }
 
 SecretBytes ReadFrame(const ChunkReader& read_chunk) {
-  const size_t payload_size =
-      DecodeUint32(GetView(ReadBytes(read_chunk, sizeof(uint32_t))));
+  const size_t payload_size = DecodeUint32(GetView(ReadBytes(read_chunk, sizeof(uint32_t))));
   if (payload_size > kMaxPayloadSize) {
     throw std::length_error("frame payload is " + std::to_string(payload_size) +
-                            " bytes, maximum is " +
-                            std::to_string(kMaxPayloadSize));
+                            " bytes, maximum is " + std::to_string(kMaxPayloadSize));
   }
   return ReadBytes(read_chunk, payload_size);
 }

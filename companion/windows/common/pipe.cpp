@@ -5,9 +5,7 @@ namespace unlatch {
 void Pipe::WaitForClient(HANDLE cancel_signal) {
   try {
     RunOperation("ConnectNamedPipe", INFINITE, cancel_signal,
-                 [&](OVERLAPPED* overlapped) {
-                   return ConnectNamedPipe(GetHandle(), overlapped);
-                 });
+                 [&](OVERLAPPED* overlapped) { return ConnectNamedPipe(GetHandle(), overlapped); });
   } catch (const std::system_error& error) {
     // Both codes mean that a client connected before the call. With
     // ERROR_NO_DATA it has also disconnected, which a read will report.
@@ -18,30 +16,24 @@ void Pipe::WaitForClient(HANDLE cancel_signal) {
   }
 }
 
-SecretBytes Pipe::ReadChunk(size_t max_size, DWORD timeout_ms,
-                            HANDLE cancel_signal) {
+SecretBytes Pipe::ReadChunk(size_t max_size, DWORD timeout_ms, HANDLE cancel_signal) {
   SecretBytes chunk(max_size);
-  const DWORD read_size = RunOperation(
-      "ReadFile", timeout_ms, cancel_signal, [&](OVERLAPPED* overlapped) {
-        return ReadFile(GetHandle(), chunk.data(), chunk.size(), nullptr,
-                        overlapped);
+  const DWORD read_size =
+      RunOperation("ReadFile", timeout_ms, cancel_signal, [&](OVERLAPPED* overlapped) {
+        return ReadFile(GetHandle(), chunk.data(), chunk.size(), nullptr, overlapped);
       });
   chunk.resize(read_size);
   return chunk;
 }
 
-void Pipe::WriteBytes(std::string_view bytes, DWORD timeout_ms,
-                      HANDLE cancel_signal) {
-  RunOperation("WriteFile", timeout_ms, cancel_signal,
-               [&](OVERLAPPED* overlapped) {
-                 return WriteFile(GetHandle(), bytes.data(), bytes.size(),
-                                  nullptr, overlapped);
-               });
+void Pipe::WriteBytes(std::string_view bytes, DWORD timeout_ms, HANDLE cancel_signal) {
+  RunOperation("WriteFile", timeout_ms, cancel_signal, [&](OVERLAPPED* overlapped) {
+    return WriteFile(GetHandle(), bytes.data(), bytes.size(), nullptr, overlapped);
+  });
 }
 
-DWORD Pipe::RunOperation(
-    const char* name, DWORD timeout_ms, HANDLE cancel_signal,
-    const std::function<BOOL(OVERLAPPED*)>& start_operation) {
+DWORD Pipe::RunOperation(const char* name, DWORD timeout_ms, HANDLE cancel_signal,
+                         const std::function<BOOL(OVERLAPPED*)>& start_operation) {
   if (WaitForSignal(cancel_signal, 0)) {
     ThrowError(ERROR_OPERATION_ABORTED, name);
   }
@@ -51,16 +43,13 @@ DWORD Pipe::RunOperation(
 
   if (!start_operation(&overlapped)) {
     CheckSuccess(GetLastError() == ERROR_IO_PENDING, name);
-    if (WaitForEither(overlapped.hEvent, cancel_signal, timeout_ms) !=
-        overlapped.hEvent) {
+    if (WaitForEither(overlapped.hEvent, cancel_signal, timeout_ms) != overlapped.hEvent) {
       CancelIoEx(GetHandle(), &overlapped);
     }
   }
   // The kernel uses `overlapped` until even a cancelled operation completes.
   DWORD transferred_size = 0;
-  CheckSuccess(
-      GetOverlappedResult(GetHandle(), &overlapped, &transferred_size, TRUE),
-      name);
+  CheckSuccess(GetOverlappedResult(GetHandle(), &overlapped, &transferred_size, TRUE), name);
   return transferred_size;
 }
 

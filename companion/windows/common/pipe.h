@@ -11,8 +11,7 @@ namespace unlatch {
 // Only administrators and SYSTEM can create a pipe under this prefix, so no
 // other process can take the name while the service is stopped.
 // companion/src/platform/windows/pipeClient.ts has the same name.
-inline constexpr wchar_t kPipeName[] =
-    LR"(\\.\pipe\ProtectedPrefix\Administrators\Unlatch)";
+inline constexpr wchar_t kPipeName[] = LR"(\\.\pipe\ProtectedPrefix\Administrators\Unlatch)";
 
 // One end of a named pipe. Each operation blocks, and throws std::system_error
 // on a disconnect, after `timeout_ms`, or once `cancel_signal` is signaled. One
@@ -25,10 +24,8 @@ class Pipe {
   HANDLE GetHandle() const { return handle_.get(); }
 
   void WaitForClient(HANDLE cancel_signal);
-  SecretBytes ReadChunk(size_t max_size, DWORD timeout_ms,
-                        HANDLE cancel_signal);
-  void WriteBytes(std::string_view bytes, DWORD timeout_ms,
-                  HANDLE cancel_signal);
+  SecretBytes ReadChunk(size_t max_size, DWORD timeout_ms, HANDLE cancel_signal);
+  void WriteBytes(std::string_view bytes, DWORD timeout_ms, HANDLE cancel_signal);
 
  private:
   // Returns the number of bytes transferred.

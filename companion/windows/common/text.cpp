@@ -5,9 +5,8 @@ namespace unlatch {
 std::string EncodeUtf8(std::wstring_view text) {
   constexpr size_t kMaxBytesPerCodeUnit = 3;
   std::string bytes(text.size() * kMaxBytesPerCodeUnit, '\0');
-  bytes.resize(WideCharToMultiByte(CP_UTF8, 0, text.data(), text.size(),
-                                   bytes.data(), bytes.size(), nullptr,
-                                   nullptr));
+  bytes.resize(WideCharToMultiByte(CP_UTF8, 0, text.data(), text.size(), bytes.data(), bytes.size(),
+                                   nullptr, nullptr));
   return bytes;
 }
 
@@ -17,8 +16,8 @@ std::wstring DecodeUtf8(std::string_view bytes) {
 
 SecretText DecodeSecretUtf8(std::string_view bytes) {
   SecretText text(bytes.size());
-  text.resize(MultiByteToWideChar(CP_UTF8, 0, bytes.data(), bytes.size(),
-                                  text.data(), text.size()));
+  text.resize(
+      MultiByteToWideChar(CP_UTF8, 0, bytes.data(), bytes.size(), text.data(), text.size()));
   return text;
 }
 

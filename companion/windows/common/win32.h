@@ -9,8 +9,7 @@
 namespace unlatch {
 
 [[noreturn]] inline void ThrowError(DWORD error_code, const char* operation) {
-  throw std::system_error(static_cast<int>(error_code), std::system_category(),
-                          operation);
+  throw std::system_error(static_cast<int>(error_code), std::system_category(), operation);
 }
 
 // Throws std::system_error with GetLastError() unless `has_succeeded`.
@@ -38,8 +37,7 @@ inline UniqueHandle AdoptHandle(HANDLE handle, const char* operation) {
 }
 
 inline UniqueHandle CreateManualResetEvent() {
-  return AdoptHandle(CreateEventW(nullptr, TRUE, FALSE, nullptr),
-                     "CreateEventW");
+  return AdoptHandle(CreateEventW(nullptr, TRUE, FALSE, nullptr), "CreateEventW");
 }
 
 // Returns false if `timeout_ms` elapses before `handle` is signaled.
@@ -51,8 +49,7 @@ inline bool WaitForSignal(HANDLE handle, DWORD timeout_ms) {
 inline HANDLE WaitForEither(HANDLE first, HANDLE second, DWORD timeout_ms) {
   const HANDLE handles[] = {first, second};
   const DWORD index =
-      WaitForMultipleObjects(ARRAYSIZE(handles), handles, FALSE, timeout_ms) -
-      WAIT_OBJECT_0;
+      WaitForMultipleObjects(ARRAYSIZE(handles), handles, FALSE, timeout_ms) - WAIT_OBJECT_0;
   return index < ARRAYSIZE(handles) ? handles[index] : nullptr;
 }
 

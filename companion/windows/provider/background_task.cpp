@@ -16,12 +16,10 @@ HWND CreateMessageWindow(WNDPROC procedure) {
   window_class.lpfnWndProc = procedure;
   window_class.hInstance = GetPinnedModule();
   window_class.lpszClassName = L"UnlatchBackgroundTask";
-  CheckSuccess(RegisterClassW(&window_class) ||
-                   GetLastError() == ERROR_CLASS_ALREADY_EXISTS,
+  CheckSuccess(RegisterClassW(&window_class) || GetLastError() == ERROR_CLASS_ALREADY_EXISTS,
                "RegisterClassW");
-  const HWND window =
-      CreateWindowExW(0, window_class.lpszClassName, nullptr, 0, 0, 0, 0, 0,
-                      HWND_MESSAGE, nullptr, window_class.hInstance, nullptr);
+  const HWND window = CreateWindowExW(0, window_class.lpszClassName, nullptr, 0, 0, 0, 0, 0,
+                                      HWND_MESSAGE, nullptr, window_class.hInstance, nullptr);
   CheckSuccess(window != nullptr, "CreateWindowExW");
   return window;
 }
@@ -53,8 +51,7 @@ Callback TaskContext::TakeCallback() {
 
 BackgroundTask::BackgroundTask(std::function<void(TaskContext&)> work)
     : window_(CreateMessageWindow(HandleMessage)) {
-  SetWindowLongPtrW(window_.get(), GWLP_USERDATA,
-                    reinterpret_cast<LONG_PTR>(context_.get()));
+  SetWindowLongPtrW(window_.get(), GWLP_USERDATA, reinterpret_cast<LONG_PTR>(context_.get()));
   context_->window_ = window_.get();
   RunDetached([work, context = context_] { work(*context); });
 }
@@ -66,21 +63,19 @@ BackgroundTask::~BackgroundTask() {
   SetEvent(context_->GetCancelSignal());
 }
 
-LRESULT CALLBACK BackgroundTask::HandleMessage(HWND window, UINT message,
-                                               WPARAM wparam, LPARAM lparam) {
+LRESULT CALLBACK BackgroundTask::HandleMessage(HWND window, UINT message, WPARAM wparam,
+                                               LPARAM lparam) {
   if (message != kRunCallbackMessage) {
     return DefWindowProcW(window, message, wparam, lparam);
   }
-  auto* context =
-      reinterpret_cast<TaskContext*>(GetWindowLongPtrW(window, GWLP_USERDATA));
+  auto* context = reinterpret_cast<TaskContext*>(GetWindowLongPtrW(window, GWLP_USERDATA));
   if (const Callback callback = context->TakeCallback()) {
     CatchExceptions(callback);
   }
   return 0;
 }
 
-std::unique_ptr<BackgroundTask> StartTimer(DWORD interval_ms,
-                                           Callback callback) {
+std::unique_ptr<BackgroundTask> StartTimer(DWORD interval_ms, Callback callback) {
   return std::make_unique<BackgroundTask>([=](TaskContext& context) {
     while (!WaitForSignal(context.GetCancelSignal(), interval_ms)) {
       context.PostCallback(callback);

@@ -53,15 +53,13 @@ class BackgroundTask {
     void operator()(HWND window) const { DestroyWindow(window); }
   };
 
-  static LRESULT CALLBACK HandleMessage(HWND window, UINT message,
-                                        WPARAM wparam, LPARAM lparam);
+  static LRESULT CALLBACK HandleMessage(HWND window, UINT message, WPARAM wparam, LPARAM lparam);
 
   std::shared_ptr<TaskContext> context_ = std::make_shared<TaskContext>();
   std::unique_ptr<std::remove_pointer_t<HWND>, WindowDeleter> window_;
 };
 
 // Runs `callback` on the host's thread every `interval_ms`.
-std::unique_ptr<BackgroundTask> StartTimer(DWORD interval_ms,
-                                           Callback callback);
+std::unique_ptr<BackgroundTask> StartTimer(DWORD interval_ms, Callback callback);
 
 }  // namespace unlatch

@@ -17,18 +17,14 @@ std::vector<std::wstring> ListPairedUsers(HANDLE cancel_signal) {
 }
 
 UnlockResult RequestUnlock(const std::wstring& user, std::string_view kind,
-                           const TextListener& on_pending,
-                           HANDLE cancel_signal) {
+                           const TextListener& on_pending, HANDLE cancel_signal) {
   DaemonConnection connection(
-      {{"type", "authenticate"}, {"kind", kind}, {"user", EncodeUtf8(user)}},
-      cancel_signal);
+      {{"type", "authenticate"}, {"kind", kind}, {"user", EncodeUtf8(user)}}, cancel_signal);
   DaemonResponse response = connection.ReadResponse();
   if (response.HasType("pending")) {
     on_pending(DecodeUtf8(response.GetField("message")));
-    const DWORD timeout_ms =
-        std::stoul(std::string(response.GetField("timeoutMs")));
-    response = connection.ReadResponse(timeout_ms +
-                                       DaemonConnection::kResponseTimeoutMs);
+    const DWORD timeout_ms = std::stoul(std::string(response.GetField("timeoutMs")));
+    response = connection.ReadResponse(timeout_ms + DaemonConnection::kResponseTimeoutMs);
   }
 
   UnlockResult result = {.message = DecodeUtf8(response.GetField("message"))};
@@ -50,9 +46,8 @@ void WatchUnlockNow(const TextListener& on_unlock_now, HANDLE cancel_signal) {
 
 void ReportRejectedPassword(const std::wstring& user) {
   const UniqueHandle never_signaled = CreateManualResetEvent();
-  DaemonConnection connection(
-      {{"type", "passwordRejected"}, {"user", EncodeUtf8(user)}},
-      never_signaled.get());
+  DaemonConnection connection({{"type", "passwordRejected"}, {"user", EncodeUtf8(user)}},
+                              never_signaled.get());
   // Disconnecting before the response would cancel the operation.
   connection.ReadResponse();
 }

@@ -24,13 +24,11 @@ std::vector<std::wstring> ListPairedUsers(HANDLE cancel_signal);
 // Raises a request and waits for its result. `on_pending` receives the message
 // to display in the meantime.
 UnlockResult RequestUnlock(const std::wstring& user, std::string_view kind,
-                           const TextListener& on_pending,
-                           HANDLE cancel_signal);
+                           const TextListener& on_pending, HANDLE cancel_signal);
 
 // Reports the computer as locked, and passes the user of each Unlock now to
 // `on_unlock_now`.
-[[noreturn]] void WatchUnlockNow(const TextListener& on_unlock_now,
-                                 HANDLE cancel_signal);
+[[noreturn]] void WatchUnlockNow(const TextListener& on_unlock_now, HANDLE cancel_signal);
 
 // Disables the stored password of `user` until the owner replaces it.
 void ReportRejectedPassword(const std::wstring& user);

@@ -14,18 +14,14 @@ constexpr char kFieldTerminator = '\0';
 
 Pipe ConnectToService() {
   // The server may learn who this client is, but not act as it.
-  constexpr DWORD kFlags =
-      FILE_FLAG_OVERLAPPED | SECURITY_SQOS_PRESENT | SECURITY_IDENTIFICATION;
+  constexpr DWORD kFlags = FILE_FLAG_OVERLAPPED | SECURITY_SQOS_PRESENT | SECURITY_IDENTIFICATION;
   while (true) {
-    const HANDLE handle =
-        CreateFileW(kPipeName, GENERIC_READ | GENERIC_WRITE, 0, nullptr,
-                    OPEN_EXISTING, kFlags, nullptr);
+    const HANDLE handle = CreateFileW(kPipeName, GENERIC_READ | GENERIC_WRITE, 0, nullptr,
+                                      OPEN_EXISTING, kFlags, nullptr);
     if (handle != INVALID_HANDLE_VALUE || GetLastError() != ERROR_PIPE_BUSY) {
       return Pipe(AdoptHandle(handle, "CreateFileW(pipe)"));
     }
-    CheckSuccess(
-        WaitNamedPipeW(kPipeName, DaemonConnection::kResponseTimeoutMs),
-        "WaitNamedPipeW");
+    CheckSuccess(WaitNamedPipeW(kPipeName, DaemonConnection::kResponseTimeoutMs), "WaitNamedPipeW");
   }
 }
 
@@ -36,9 +32,9 @@ void VerifyServerAccount(const Pipe& pipe) {
   ULONG process_id = 0;
   CheckSuccess(GetNamedPipeServerProcessId(pipe.GetHandle(), &process_id),
                "GetNamedPipeServerProcessId");
-  const UniqueHandle server = AdoptHandle(
-      OpenProcess(PROCESS_QUERY_LIMITED_INFORMATION, FALSE, process_id),
-      "OpenProcess(pipe server)");
+  const UniqueHandle server =
+      AdoptHandle(OpenProcess(PROCESS_QUERY_LIMITED_INFORMATION, FALSE, process_id),
+                  "OpenProcess(pipe server)");
   if (GetProcessSid(server.get()) != GetProcessSid(GetCurrentProcess())) {
     throw std::runtime_error("the pipe server runs as another account");
   }
@@ -70,17 +66,14 @@ DaemonConnection::DaemonConnection(std::initializer_list<RequestField> request,
                                    HANDLE cancel_signal)
     : cancel_signal_(cancel_signal), pipe_(ConnectToService()) {
   VerifyServerAccount(pipe_);
-  pipe_.WriteBytes(GetView(EncodeFrame(EncodeFields(request))),
-                   kResponseTimeoutMs, cancel_signal_);
+  pipe_.WriteBytes(GetView(EncodeFrame(EncodeFields(request))), kResponseTimeoutMs, cancel_signal_);
 }
 
 DaemonResponse DaemonConnection::ReadResponse(DWORD timeout_ms) {
-  DaemonResponse response(ReadFrame([&](size_t max_size) {
-    return pipe_.ReadChunk(max_size, timeout_ms, cancel_signal_);
-  }));
+  DaemonResponse response(ReadFrame(
+      [&](size_t max_size) { return pipe_.ReadChunk(max_size, timeout_ms, cancel_signal_); }));
   if (response.HasType("error")) {
-    throw std::runtime_error("daemon error " +
-                             std::string(response.GetField("code")));
+    throw std::runtime_error("daemon error " + std::string(response.GetField("code")));
   }
   return response;
 }

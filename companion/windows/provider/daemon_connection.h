@@ -34,8 +34,7 @@ class DaemonConnection {
   static constexpr DWORD kResponseTimeoutMs = 5000;
 
   // Connects, verifies the server and sends `request`.
-  DaemonConnection(std::initializer_list<RequestField> request,
-                   HANDLE cancel_signal);
+  DaemonConnection(std::initializer_list<RequestField> request, HANDLE cancel_signal);
 
   // Also throws for an `error` response.
   DaemonResponse ReadResponse(DWORD timeout_ms = kResponseTimeoutMs);

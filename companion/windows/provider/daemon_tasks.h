@@ -23,13 +23,12 @@ struct WatchListeners {
 };
 
 // Raises one request. Destroying the task cancels the request on the phone.
-std::unique_ptr<BackgroundTask> StartUnlockTask(
-    CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario, const TileUser& user,
-    const UnlockListeners& listeners);
+std::unique_ptr<BackgroundTask> StartUnlockTask(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario,
+                                                const TileUser& user,
+                                                const UnlockListeners& listeners);
 
 // Reconnects after a failure, because LogonUI can start before the service.
-std::unique_ptr<BackgroundTask> StartWatchTask(
-    CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario,
-    const WatchListeners& listeners);
+std::unique_ptr<BackgroundTask> StartWatchTask(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario,
+                                               const WatchListeners& listeners);
 
 }  // namespace unlatch

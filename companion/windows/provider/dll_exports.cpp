@@ -18,8 +18,7 @@ HRESULT CreateAndQuery(REFIID interface_id, void** object) {
 
 class ProviderFactory final : public ComObject<IClassFactory> {
  public:
-  STDMETHODIMP CreateInstance(IUnknown* outer, REFIID interface_id,
-                              void** object) override {
+  STDMETHODIMP CreateInstance(IUnknown* outer, REFIID interface_id, void** object) override {
     *object = nullptr;
     if (outer != nullptr) {
       return CLASS_E_NOAGGREGATION;
@@ -31,22 +30,19 @@ class ProviderFactory final : public ComObject<IClassFactory> {
 
  private:
   IUnknown* FindInterface(REFIID interface_id) override {
-    return MatchesInterface<IUnknown, IClassFactory>(interface_id) ? this
-                                                                   : nullptr;
+    return MatchesInterface<IUnknown, IClassFactory>(interface_id) ? this : nullptr;
   }
 };
 
 }  // namespace
 }  // namespace unlatch
 
-STDAPI DllGetClassObject(REFCLSID class_id, REFIID interface_id,
-                         void** object) {
+STDAPI DllGetClassObject(REFCLSID class_id, REFIID interface_id, void** object) {
   *object = nullptr;
   if (class_id != unlatch::kProviderClassId) {
     return CLASS_E_CLASSNOTAVAILABLE;
   }
-  return unlatch::CreateAndQuery<unlatch::ProviderFactory>(interface_id,
-                                                           object);
+  return unlatch::CreateAndQuery<unlatch::ProviderFactory>(interface_id, object);
 }
 
 // The DLL stays loaded; see GetPinnedModule.

@@ -9,8 +9,7 @@ namespace unlatch {
 inline HMODULE GetPinnedModule() {
   HMODULE module = nullptr;
   CheckSuccess(
-      GetModuleHandleExW(GET_MODULE_HANDLE_EX_FLAG_FROM_ADDRESS |
-                             GET_MODULE_HANDLE_EX_FLAG_PIN,
+      GetModuleHandleExW(GET_MODULE_HANDLE_EX_FLAG_FROM_ADDRESS | GET_MODULE_HANDLE_EX_FLAG_PIN,
                          reinterpret_cast<LPCWSTR>(&GetPinnedModule), &module),
       "GetModuleHandleExW");
   return module;

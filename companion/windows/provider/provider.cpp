@@ -9,8 +9,7 @@
 namespace unlatch {
 namespace {
 
-bool IsScenarioSupported(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario,
-                         DWORD flags) {
+bool IsScenarioSupported(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario, DWORD flags) {
   // These ask for a plaintext password, for the caller's own credential and for
   // a 32-bit buffer.
   constexpr DWORD kUnsupportedFlags =
@@ -23,8 +22,7 @@ bool IsScenarioSupported(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario,
 
 }  // namespace
 
-HRESULT Provider::SetUsageScenario(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario,
-                                   DWORD flags) {
+HRESULT Provider::SetUsageScenario(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario, DWORD flags) {
   // Unlock now must never sign in a Remote Desktop client.
   const bool is_remote_session = GetSystemMetrics(SM_REMOTESESSION);
   if (is_remote_session || !IsScenarioSupported(scenario, flags)) {
@@ -34,32 +32,29 @@ HRESULT Provider::SetUsageScenario(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario,
   return S_OK;
 }
 
-HRESULT Provider::SetSerialization(
-    const CREDENTIAL_PROVIDER_CREDENTIAL_SERIALIZATION* input) {
+HRESULT Provider::SetSerialization(const CREDENTIAL_PROVIDER_CREDENTIAL_SERIALIZATION* input) {
   // S_FALSE keeps the provider enabled under CREDUIWIN_AUTHPACKAGE_ONLY without
   // accepting the input credential.
   bool is_package_supported = false;
-  CatchExceptions([&] {
-    is_package_supported =
-        input->ulAuthenticationPackage == GetNegotiatePackageId();
-  });
+  CatchExceptions(
+      [&] { is_package_supported = input->ulAuthenticationPackage == GetNegotiatePackageId(); });
   return is_package_supported ? S_FALSE : E_INVALIDARG;
 }
 
 HRESULT Provider::SetUserArray(ICredentialProviderUserArray* users) {
-  return CatchExceptions(
-      [&] { displayed_users_ = ReadDisplayedUsers(*users); });
+  return CatchExceptions([&] {
+    displayed_users_ = ReadDisplayedUsers(*users);
+    UpdateTiles();
+  });
 }
 
-HRESULT Provider::Advise(ICredentialProviderEvents* events,
-                         UINT_PTR advise_context) {
+HRESULT Provider::Advise(ICredentialProviderEvents* events, UINT_PTR advise_context) {
   host_->events = events;
   host_->advise_context = advise_context;
   return CatchExceptions([&] {
     watch_task_ = StartWatchTask(
-        host_->scenario,
-        {.on_paired_users = std::bind_front(&Provider::HandlePairedUsers, this),
-         .on_unlock_now = std::bind_front(&Provider::HandleUnlockNow, this)});
+        host_->scenario, {.on_paired_users = std::bind_front(&Provider::HandlePairedUsers, this),
+                          .on_unlock_now = std::bind_front(&Provider::HandleUnlockNow, this)});
   });
 }
 
@@ -78,36 +73,27 @@ HRESULT Provider::GetFieldDescriptorCount(DWORD* field_count) {
   return S_OK;
 }
 
-HRESULT Provider::GetFieldDescriptorAt(
-    DWORD index, CREDENTIAL_PROVIDER_FIELD_DESCRIPTOR** descriptor) {
+HRESULT Provider::GetFieldDescriptorAt(DWORD index,
+                                       CREDENTIAL_PROVIDER_FIELD_DESCRIPTOR** descriptor) {
   *descriptor = nullptr;
   return CatchExceptions([&] { *descriptor = CreateFieldDescriptor(index); });
 }
 
 HRESULT Provider::GetCredentialCount(DWORD* tile_count, DWORD* default_index,
                                      BOOL* should_sign_in) {
-  *tile_count = 0;
+  *tile_count = tiles_.size();
   *default_index = CREDENTIAL_PROVIDER_NO_DEFAULT;
   *should_sign_in = FALSE;
-  return CatchExceptions([&] {
-    std::vector<ComPtr<Tile>> tiles;
-    for (const auto& user : SelectTileUsers(paired_users_, displayed_users_)) {
-      tiles.push_back(FindOrCreateTile(user));
+  for (DWORD index = 0; index < tiles_.size(); ++index) {
+    if (tiles_[index]->GetFlow().GetState() == UnlockFlow::State::kApproved) {
+      *default_index = index;
+      *should_sign_in = TRUE;
     }
-    tiles_ = std::move(tiles);
-
-    *tile_count = tiles_.size();
-    for (DWORD index = 0; index < tiles_.size(); ++index) {
-      if (tiles_[index]->GetFlow().GetState() == UnlockFlow::State::kApproved) {
-        *default_index = index;
-        *should_sign_in = TRUE;
-      }
-    }
-  });
+  }
+  return S_OK;
 }
 
-HRESULT Provider::GetCredentialAt(DWORD index,
-                                  ICredentialProviderCredential** tile) {
+HRESULT Provider::GetCredentialAt(DWORD index, ICredentialProviderCredential** tile) {
   *tile = nullptr;
   if (index >= tiles_.size()) {
     return E_INVALIDARG;
@@ -134,15 +120,22 @@ ComPtr<Tile> Provider::FindOrCreateTile(const TileUser& user) const {
   return CreateComObject<Tile>(host_, user);
 }
 
+void Provider::UpdateTiles() {
+  std::vector<ComPtr<Tile>> tiles;
+  for (const TileUser& user : SelectTileUsers(paired_users_, displayed_users_)) {
+    tiles.push_back(FindOrCreateTile(user));
+  }
+  tiles_ = std::move(tiles);
+}
+
 void Provider::HandlePairedUsers(const std::vector<PairedUser>& paired_users) {
   // An enumeration can move the focus, so a reconnection alone causes none.
-  const bool have_tiles_changed =
-      SelectTileUsers(paired_users, displayed_users_) !=
-      SelectTileUsers(paired_users_, displayed_users_);
-  paired_users_ = paired_users;
-  if (have_tiles_changed) {
-    host_->RequestEnumeration();
+  if (paired_users == paired_users_) {
+    return;
   }
+  paired_users_ = paired_users;
+  UpdateTiles();
+  host_->RequestEnumeration();
 }
 
 void Provider::HandleUnlockNow(const std::wstring& user_name) {

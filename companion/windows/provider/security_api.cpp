@@ -28,17 +28,14 @@ void CheckStatus(NTSTATUS status, const char* operation) {
 ULONG GetNegotiatePackageId() {
   HANDLE connection = nullptr;
   CheckStatus(LsaConnectUntrusted(&connection), "LsaConnectUntrusted");
-  const std::unique_ptr<void, Deleter<LsaDeregisterLogonProcess>>
-      connection_owner(connection);
+  const std::unique_ptr<void, Deleter<LsaDeregisterLogonProcess>> connection_owner(connection);
 
   char name[] = "Negotiate";
-  LSA_STRING package_name = {.Length = sizeof(name) - 1,
-                             .MaximumLength = sizeof(name),
-                             .Buffer = name};
+  LSA_STRING package_name = {
+      .Length = sizeof(name) - 1, .MaximumLength = sizeof(name), .Buffer = name};
   ULONG package_id = 0;
-  CheckStatus(
-      LsaLookupAuthenticationPackage(connection, &package_name, &package_id),
-      "LsaLookupAuthenticationPackage(Negotiate)");
+  CheckStatus(LsaLookupAuthenticationPackage(connection, &package_name, &package_id),
+              "LsaLookupAuthenticationPackage(Negotiate)");
   return package_id;
 }
 
@@ -46,38 +43,32 @@ SecretText ProtectPassword(SecretText password) {
   password.push_back(L'\0');
   // The first call only reports the required length.
   DWORD length = 0;
-  CredProtectW(FALSE, password.data(), password.size(), nullptr, &length,
-               nullptr);
+  CredProtectW(FALSE, password.data(), password.size(), nullptr, &length, nullptr);
   SecretText protected_password(length);
-  CheckSuccess(CredProtectW(FALSE, password.data(), password.size(),
-                            protected_password.data(), &length, nullptr),
+  CheckSuccess(CredProtectW(FALSE, password.data(), password.size(), protected_password.data(),
+                            &length, nullptr),
                "CredProtectW");
-  protected_password.resize(
-      wcsnlen(protected_password.data(), protected_password.size()));
+  protected_password.resize(wcsnlen(protected_password.data(), protected_password.size()));
   return protected_password;
 }
 
 SecretBytes PackOnlineIdentity(std::wstring qualified_name, SecretText password,
                                bool should_protect) {
   password.push_back(L'\0');
-  const DWORD flags =
-      kPackOnlineIdentityFlag | (should_protect ? kPackProtectedFlag : 0);
+  const DWORD flags = kPackOnlineIdentityFlag | (should_protect ? kPackProtectedFlag : 0);
   // The first call only reports the required size.
   DWORD size = 0;
-  CredPackAuthenticationBufferW(flags, qualified_name.data(), password.data(),
-                                nullptr, &size);
+  CredPackAuthenticationBufferW(flags, qualified_name.data(), password.data(), nullptr, &size);
   SecretBytes buffer(size);
-  CheckSuccess(CredPackAuthenticationBufferW(
-                   flags, qualified_name.data(), password.data(),
-                   reinterpret_cast<BYTE*>(buffer.data()), &size),
+  CheckSuccess(CredPackAuthenticationBufferW(flags, qualified_name.data(), password.data(),
+                                             reinterpret_cast<BYTE*>(buffer.data()), &size),
                "CredPackAuthenticationBufferW");
   return buffer;
 }
 
 bool IsSessionUser(const std::wstring& sid) {
   DWORD session_id = 0;
-  CheckSuccess(ProcessIdToSessionId(GetCurrentProcessId(), &session_id),
-               "ProcessIdToSessionId");
+  CheckSuccess(ProcessIdToSessionId(GetCurrentProcessId(), &session_id), "ProcessIdToSessionId");
   HANDLE token = nullptr;
   if (!WTSQueryUserToken(session_id, &token)) {
     return false;

@@ -26,8 +26,7 @@ constexpr wchar_t kRejectedPasswordText[] =
 // must not notify the phone. A selection therefore needs recent input, other
 // than the input that locked the screen.
 ULONGLONG GetEarliestInputTimeMs(const HostContext& host) {
-  return std::max(host.creation_time_ms + kInputWindowMs,
-                  GetTickCount64() - kInputWindowMs);
+  return std::max(host.creation_time_ms + kInputWindowMs, GetTickCount64() - kInputWindowMs);
 }
 
 }  // namespace
@@ -68,9 +67,8 @@ HRESULT Tile::SetDeselected() {
   return CatchExceptions([&] { flow_.CancelRequest(); });
 }
 
-HRESULT Tile::GetFieldState(
-    DWORD field_id, CREDENTIAL_PROVIDER_FIELD_STATE* state,
-    CREDENTIAL_PROVIDER_FIELD_INTERACTIVE_STATE* interactive_state) {
+HRESULT Tile::GetFieldState(DWORD field_id, CREDENTIAL_PROVIDER_FIELD_STATE* state,
+                            CREDENTIAL_PROVIDER_FIELD_INTERACTIVE_STATE* interactive_state) {
   if (field_id >= kFieldCount) {
     return E_INVALIDARG;
   }
@@ -81,9 +79,8 @@ HRESULT Tile::GetFieldState(
 
 HRESULT Tile::GetStringValue(DWORD field_id, wchar_t** text) {
   *text = nullptr;
-  return CatchExceptions([&] {
-    CheckResult(SHStrDupW(GetFieldText(field_id).c_str(), text), "SHStrDupW");
-  });
+  return CatchExceptions(
+      [&] { CheckResult(SHStrDupW(GetFieldText(field_id).c_str(), text), "SHStrDupW"); });
 }
 
 HRESULT Tile::GetBitmapValue(DWORD field_id, HBITMAP* bitmap) {
@@ -101,10 +98,10 @@ HRESULT Tile::CommandLinkClicked(DWORD) {
   return CatchExceptions([&] { flow_.StartRequest(); });
 }
 
-HRESULT Tile::GetSerialization(
-    CREDENTIAL_PROVIDER_GET_SERIALIZATION_RESPONSE* response,
-    CREDENTIAL_PROVIDER_CREDENTIAL_SERIALIZATION* serialization,
-    wchar_t** status_text, CREDENTIAL_PROVIDER_STATUS_ICON* status_icon) {
+HRESULT Tile::GetSerialization(CREDENTIAL_PROVIDER_GET_SERIALIZATION_RESPONSE* response,
+                               CREDENTIAL_PROVIDER_CREDENTIAL_SERIALIZATION* serialization,
+                               wchar_t** status_text,
+                               CREDENTIAL_PROVIDER_STATUS_ICON* status_icon) {
   *response = CPGSR_NO_CREDENTIAL_NOT_FINISHED;
   *serialization = {};
   *status_text = nullptr;
@@ -115,8 +112,7 @@ HRESULT Tile::GetSerialization(
       flow_.StartRequest();
       return;
     }
-    *serialization = SerializeCredentials(host_->scenario, user_.identity,
-                                          flow_.TakePassword());
+    *serialization = SerializeCredentials(host_->scenario, user_.identity, flow_.TakePassword());
     *response = CPGSR_RETURN_CREDENTIAL_FINISHED;
     has_submitted_password_ = true;
   });
@@ -128,8 +124,7 @@ HRESULT Tile::ReportResult(NTSTATUS status, NTSTATUS, wchar_t** status_text,
   *status_icon = CPSI_NONE;
   const bool is_own_result = std::exchange(has_submitted_password_, false);
   // Windows explains other failures, such as a locked-out account, itself.
-  const bool is_password_rejected =
-      status == kLogonFailureStatus || status == kWrongPasswordStatus;
+  const bool is_password_rejected = status == kLogonFailureStatus || status == kWrongPasswordStatus;
   if (!is_own_result || !is_password_rejected) {
     return S_OK;
   }
@@ -150,8 +145,8 @@ HRESULT Tile::GetUserSid(wchar_t** sid) {
 
 IUnknown* Tile::FindInterface(REFIID interface_id) {
   const bool is_implemented =
-      MatchesInterface<IUnknown, ICredentialProviderCredential,
-                       ICredentialProviderCredential2>(interface_id);
+      MatchesInterface<IUnknown, ICredentialProviderCredential, ICredentialProviderCredential2>(
+          interface_id);
   return is_implemented ? this : nullptr;
 }
 
@@ -163,9 +158,8 @@ CREDENTIAL_PROVIDER_FIELD_STATE Tile::GetFieldVisibility(DWORD field_id) const {
     case kStatusField:
       return CPFS_DISPLAY_IN_SELECTED_TILE;
     case kRequestLinkField:
-      return flow_.GetState() == UnlockFlow::State::kIdle
-                 ? CPFS_DISPLAY_IN_SELECTED_TILE
-                 : CPFS_HIDDEN;
+      return flow_.GetState() == UnlockFlow::State::kIdle ? CPFS_DISPLAY_IN_SELECTED_TILE
+                                                          : CPFS_HIDDEN;
     default:
       return CPFS_HIDDEN;
   }
@@ -186,10 +180,8 @@ void Tile::HandleFlowChange() {
   // The host may call UnAdvise or release this tile during any call to it.
   const ComPtr<Tile> self(this);
   if (const auto events = events_) {
-    events->SetFieldState(this, kRequestLinkField,
-                          GetFieldVisibility(kRequestLinkField));
-    events->SetFieldString(this, kStatusField,
-                           GetFieldText(kStatusField).c_str());
+    events->SetFieldState(this, kRequestLinkField, GetFieldVisibility(kRequestLinkField));
+    events->SetFieldString(this, kStatusField, GetFieldText(kStatusField).c_str());
   }
   if (flow_.GetState() == UnlockFlow::State::kApproved) {
     host_->RequestEnumeration();

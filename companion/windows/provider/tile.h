@@ -23,36 +23,22 @@ class Tile final : public ComObject<ICredentialProviderCredential2> {
   STDMETHODIMP GetStringValue(DWORD field_id, wchar_t** text) override;
   STDMETHODIMP GetBitmapValue(DWORD field_id, HBITMAP* bitmap) override;
   STDMETHODIMP CommandLinkClicked(DWORD field_id) override;
-  STDMETHODIMP GetSerialization(
-      CREDENTIAL_PROVIDER_GET_SERIALIZATION_RESPONSE* response,
-      CREDENTIAL_PROVIDER_CREDENTIAL_SERIALIZATION* serialization,
-      wchar_t** status_text,
-      CREDENTIAL_PROVIDER_STATUS_ICON* status_icon) override;
-  STDMETHODIMP ReportResult(
-      NTSTATUS status, NTSTATUS substatus, wchar_t** status_text,
-      CREDENTIAL_PROVIDER_STATUS_ICON* status_icon) override;
+  STDMETHODIMP GetSerialization(CREDENTIAL_PROVIDER_GET_SERIALIZATION_RESPONSE* response,
+                                CREDENTIAL_PROVIDER_CREDENTIAL_SERIALIZATION* serialization,
+                                wchar_t** status_text,
+                                CREDENTIAL_PROVIDER_STATUS_ICON* status_icon) override;
+  STDMETHODIMP ReportResult(NTSTATUS status, NTSTATUS substatus, wchar_t** status_text,
+                            CREDENTIAL_PROVIDER_STATUS_ICON* status_icon) override;
   STDMETHODIMP GetUserSid(wchar_t** sid) override;
 
   // The tile has no input fields.
-  STDMETHODIMP GetCheckboxValue(DWORD, BOOL*, wchar_t**) override {
-    return E_NOTIMPL;
-  }
-  STDMETHODIMP GetSubmitButtonValue(DWORD, DWORD*) override {
-    return E_NOTIMPL;
-  }
-  STDMETHODIMP GetComboBoxValueCount(DWORD, DWORD*, DWORD*) override {
-    return E_NOTIMPL;
-  }
-  STDMETHODIMP GetComboBoxValueAt(DWORD, DWORD, wchar_t**) override {
-    return E_NOTIMPL;
-  }
-  STDMETHODIMP SetStringValue(DWORD, const wchar_t*) override {
-    return E_NOTIMPL;
-  }
+  STDMETHODIMP GetCheckboxValue(DWORD, BOOL*, wchar_t**) override { return E_NOTIMPL; }
+  STDMETHODIMP GetSubmitButtonValue(DWORD, DWORD*) override { return E_NOTIMPL; }
+  STDMETHODIMP GetComboBoxValueCount(DWORD, DWORD*, DWORD*) override { return E_NOTIMPL; }
+  STDMETHODIMP GetComboBoxValueAt(DWORD, DWORD, wchar_t**) override { return E_NOTIMPL; }
+  STDMETHODIMP SetStringValue(DWORD, const wchar_t*) override { return E_NOTIMPL; }
   STDMETHODIMP SetCheckboxValue(DWORD, BOOL) override { return E_NOTIMPL; }
-  STDMETHODIMP SetComboBoxSelectedValue(DWORD, DWORD) override {
-    return E_NOTIMPL;
-  }
+  STDMETHODIMP SetComboBoxSelectedValue(DWORD, DWORD) override { return E_NOTIMPL; }
 
  private:
   IUnknown* FindInterface(REFIID interface_id) override;

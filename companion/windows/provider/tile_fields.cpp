@@ -22,8 +22,7 @@ const FieldDefinition& GetFieldDefinition(DWORD field_id) {
 CREDENTIAL_PROVIDER_FIELD_DESCRIPTOR* CreateFieldDescriptor(DWORD field_id) {
   using Descriptor = CREDENTIAL_PROVIDER_FIELD_DESCRIPTOR;
   const FieldDefinition& definition = GetFieldDefinition(field_id);
-  ComMemory<Descriptor> descriptor(
-      static_cast<Descriptor*>(CoTaskMemAlloc(sizeof(Descriptor))));
+  ComMemory<Descriptor> descriptor(static_cast<Descriptor*>(CoTaskMemAlloc(sizeof(Descriptor))));
   if (!descriptor) {
     throw std::bad_alloc();
   }

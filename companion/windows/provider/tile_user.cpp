@@ -26,6 +26,27 @@ LogonIdentity ReadIdentity(ICredentialProviderUser& user) {
           .is_online = !IsEqualGUID(provider_id, Identity_LocalUserProvider)};
 }
 
+bool AreNamesEqual(const std::wstring& first, const std::wstring& second) {
+  return CompareStringOrdinal(first.c_str(), -1, second.c_str(), -1, /*bIgnoreCase=*/TRUE) ==
+         CSTR_EQUAL;
+}
+
+std::optional<TileUser> FindTileUser(const PairedUser& paired_user,
+                                     const DisplayedUsers& displayed_users) {
+  const auto& [name, account] = paired_user;
+  for (const auto& [sid, identity] : displayed_users.identities_by_sid) {
+    const bool is_same_user =
+        account ? account->sid == sid : AreNamesEqual(name, identity.qualified_name);
+    if (is_same_user) {
+      return TileUser{name, sid, identity};
+    }
+  }
+  if (account && displayed_users.has_other_user_tile) {
+    return TileUser{name, std::nullopt, {account->qualified_name}};
+  }
+  return std::nullopt;
+}
+
 }  // namespace
 
 DisplayedUsers ReadDisplayedUsers(ICredentialProviderUserArray& users) {
@@ -39,22 +60,17 @@ DisplayedUsers ReadDisplayedUsers(ICredentialProviderUserArray& users) {
   for (DWORD index = 0; index < user_count; ++index) {
     ComPtr<ICredentialProviderUser> user;
     CheckResult(users.GetAt(index, user.GetAddressOf()), "GetAt");
-    displayed_users.identities_by_sid[ReadSid(*user.Get())] =
-        ReadIdentity(*user.Get());
+    displayed_users.identities_by_sid[ReadSid(*user.Get())] = ReadIdentity(*user.Get());
   }
   return displayed_users;
 }
 
-std::vector<TileUser> SelectTileUsers(
-    const std::vector<PairedUser>& paired_users,
-    const DisplayedUsers& displayed_users) {
-  const auto& identities = displayed_users.identities_by_sid;
+std::vector<TileUser> SelectTileUsers(const std::vector<PairedUser>& paired_users,
+                                      const DisplayedUsers& displayed_users) {
   std::vector<TileUser> tile_users;
-  for (const auto& [name, account] : paired_users) {
-    if (identities.contains(account.sid)) {
-      tile_users.push_back({name, account.sid, identities.at(account.sid)});
-    } else if (displayed_users.has_other_user_tile) {
-      tile_users.push_back({name, std::nullopt, {account.qualified_name}});
+  for (const PairedUser& paired_user : paired_users) {
+    if (const std::optional<TileUser> tile_user = FindTileUser(paired_user, displayed_users)) {
+      tile_users.push_back(*tile_user);
     }
   }
   return tile_users;

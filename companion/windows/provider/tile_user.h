@@ -23,9 +23,12 @@ struct LogonIdentity {
 };
 
 struct PairedUser {
-  // The daemon's name for `account`.
+  // The daemon's name for the user: "name" if it is local, otherwise "DOMAIN\name".
   std::wstring name;
-  Account account;
+  // Absent if the account was deleted, or if its domain controller is unreachable.
+  std::optional<Account> account;
+
+  bool operator==(const PairedUser&) const = default;
 };
 
 // The users that the host displays.
@@ -48,8 +51,7 @@ DisplayedUsers ReadDisplayedUsers(ICredentialProviderUserArray& users);
 
 // Omits a paired user whom the host neither displays nor accepts as "Other
 // user", such as a standard user at an elevation prompt.
-std::vector<TileUser> SelectTileUsers(
-    const std::vector<PairedUser>& paired_users,
-    const DisplayedUsers& displayed_users);
+std::vector<TileUser> SelectTileUsers(const std::vector<PairedUser>& paired_users,
+                                      const DisplayedUsers& displayed_users);
 
 }  // namespace unlatch

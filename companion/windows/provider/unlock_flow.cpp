@@ -16,8 +16,8 @@ constexpr wchar_t kCancelledText[] = L"Cancelled.";
 
 }  // namespace
 
-UnlockFlow::UnlockFlow(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario,
-                       TileUser user, Callback on_change)
+UnlockFlow::UnlockFlow(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario, TileUser user,
+                       Callback on_change)
     : scenario_(scenario),
       user_(std::move(user)),
       on_change_(std::move(on_change)),
@@ -29,12 +29,8 @@ void UnlockFlow::StartRequest() {
   }
   request_task_ = StartUnlockTask(
       scenario_, user_,
-      {.on_pending =
-           [this](const std::wstring& message) {
-             SetState(State::kPending, message);
-           },
-       .on_result =
-           [this](const UnlockResult& result) { HandleResult(result); }});
+      {.on_pending = [this](const std::wstring& message) { SetState(State::kPending, message); },
+       .on_result = [this](const UnlockResult& result) { HandleResult(result); }});
   state_timer_ = WatchCancelHotkey([this] { CancelRequest(); });
   SetState(State::kPending, kConnectingText);
 }
@@ -76,8 +72,7 @@ void UnlockFlow::HandleResult(const UnlockResult& result) {
     return;
   }
   request_task_.reset();
-  state_timer_ =
-      StartTimer(kPasswordLifetimeMs, [this] { ResetState(kIdleText); });
+  state_timer_ = StartTimer(kPasswordLifetimeMs, [this] { ResetState(kIdleText); });
   password_ = result.password;
   SetState(State::kApproved, result.message);
 }

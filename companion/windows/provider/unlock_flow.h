@@ -13,8 +13,7 @@ class UnlockFlow {
   enum class State { kIdle, kWaitingForInput, kPending, kApproved };
 
   // `on_change` runs after each change of the state or the status text.
-  UnlockFlow(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario, TileUser user,
-             Callback on_change);
+  UnlockFlow(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario, TileUser user, Callback on_change);
 
   State GetState() const { return state_; }
   const std::wstring& GetStatusText() const { return status_text_; }

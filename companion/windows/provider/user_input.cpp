@@ -10,9 +10,7 @@ constexpr DWORD kHotkeyPollIntervalMs = 20;
 
 bool IsKeyDown(int virtual_key) { return GetAsyncKeyState(virtual_key) < 0; }
 
-bool IsCancelHotkeyDown() {
-  return IsKeyDown(VK_CONTROL) && IsKeyDown(VK_MENU);
-}
+bool IsCancelHotkeyDown() { return IsKeyDown(VK_CONTROL) && IsKeyDown(VK_MENU); }
 
 }  // namespace
 
@@ -25,8 +23,7 @@ bool HasInputSince(ULONGLONG earliest_time_ms) {
   return now_ms >= earliest_time_ms + idle_time_ms;
 }
 
-std::unique_ptr<BackgroundTask> WatchForInput(ULONGLONG earliest_time_ms,
-                                              Callback on_input) {
+std::unique_ptr<BackgroundTask> WatchForInput(ULONGLONG earliest_time_ms, Callback on_input) {
   return StartTimer(kInputPollIntervalMs, [=] {
     if (HasInputSince(earliest_time_ms)) {
       on_input();

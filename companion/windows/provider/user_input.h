@@ -10,8 +10,7 @@ namespace unlatch {
 bool HasInputSince(ULONGLONG earliest_time_ms);
 
 // Calls `on_input` repeatedly once HasInputSince(`earliest_time_ms`).
-std::unique_ptr<BackgroundTask> WatchForInput(ULONGLONG earliest_time_ms,
-                                              Callback on_input);
+std::unique_ptr<BackgroundTask> WatchForInput(ULONGLONG earliest_time_ms, Callback on_input);
 
 // Calls `on_press` when Ctrl+Alt goes down. Keys that are already down, as
 // after Ctrl+Alt+Delete, do not count.

@@ -18,28 +18,24 @@ AnonymousPipe CreateAnonymousPipe() {
 }
 
 HANDLE AllowInheritance(const UniqueHandle& handle) {
-  CheckSuccess(SetHandleInformation(handle.get(), HANDLE_FLAG_INHERIT,
-                                    HANDLE_FLAG_INHERIT),
+  CheckSuccess(SetHandleInformation(handle.get(), HANDLE_FLAG_INHERIT, HANDLE_FLAG_INHERIT),
                "SetHandleInformation");
   return handle.get();
 }
 
 UniqueHandle CreateKillOnCloseJob() {
-  UniqueHandle job =
-      AdoptHandle(CreateJobObjectW(nullptr, nullptr), "CreateJobObjectW");
+  UniqueHandle job = AdoptHandle(CreateJobObjectW(nullptr, nullptr), "CreateJobObjectW");
   JOBOBJECT_EXTENDED_LIMIT_INFORMATION limits = {};
   limits.BasicLimitInformation.LimitFlags = JOB_OBJECT_LIMIT_KILL_ON_JOB_CLOSE;
-  CheckSuccess(
-      SetInformationJobObject(job.get(), JobObjectExtendedLimitInformation,
-                              &limits, sizeof(limits)),
-      "SetInformationJobObject");
+  CheckSuccess(SetInformationJobObject(job.get(), JobObjectExtendedLimitInformation, &limits,
+                                       sizeof(limits)),
+               "SetInformationJobObject");
   return job;
 }
 
 }  // namespace
 
-DaemonProcess::DaemonProcess(const DaemonOptions& options)
-    : job_(CreateKillOnCloseJob()) {
+DaemonProcess::DaemonProcess(const DaemonOptions& options) : job_(CreateKillOnCloseJob()) {
   AnonymousPipe input_pipe = CreateAnonymousPipe();
   AnonymousPipe output_pipe = CreateAnonymousPipe();
   input_ = std::move(input_pipe.write_end);
@@ -53,17 +49,13 @@ DaemonProcess::DaemonProcess(const DaemonOptions& options)
   startup.hStdError = options.error_output;
 
   // An absolute path, because a search of PATH could run a user's program.
-  const std::filesystem::path node_path =
-      options.install_directory / L"node.exe";
-  std::wstring command_line =
-      L"node.exe unlatch.js daemon " + options.arguments;
+  const std::filesystem::path node_path = options.install_directory / L"node.exe";
+  std::wstring command_line = L"node.exe unlatch.js daemon " + options.arguments;
   PROCESS_INFORMATION process = {};
-  CheckSuccess(
-      CreateProcessW(node_path.c_str(), command_line.data(), nullptr, nullptr,
-                     /*bInheritHandles=*/TRUE,
-                     CREATE_SUSPENDED | DETACHED_PROCESS, nullptr,
-                     options.install_directory.c_str(), &startup, &process),
-      "CreateProcessW(node.exe)");
+  CheckSuccess(CreateProcessW(node_path.c_str(), command_line.data(), nullptr, nullptr,
+                              /*bInheritHandles=*/TRUE, CREATE_SUSPENDED | DETACHED_PROCESS,
+                              nullptr, options.install_directory.c_str(), &startup, &process),
+               "CreateProcessW(node.exe)");
   process_.reset(process.hProcess);
   const UniqueHandle main_thread(process.hThread);
 
@@ -77,17 +69,15 @@ DaemonProcess::DaemonProcess(const DaemonOptions& options)
 
 DWORD DaemonProcess::GetExitCode() const {
   DWORD exit_code = 0;
-  CheckSuccess(GetExitCodeProcess(process_.get(), &exit_code),
-               "GetExitCodeProcess");
+  CheckSuccess(GetExitCodeProcess(process_.get(), &exit_code), "GetExitCodeProcess");
   return exit_code;
 }
 
 SecretBytes DaemonProcess::ReadOutput(size_t max_size) {
   SecretBytes chunk(max_size);
   DWORD read_size = 0;
-  CheckSuccess(
-      ReadFile(output_.get(), chunk.data(), chunk.size(), &read_size, nullptr),
-      "ReadFile(daemon output)");
+  CheckSuccess(ReadFile(output_.get(), chunk.data(), chunk.size(), &read_size, nullptr),
+               "ReadFile(daemon output)");
   chunk.resize(read_size);
   return chunk;
 }
@@ -95,8 +85,7 @@ SecretBytes DaemonProcess::ReadOutput(size_t max_size) {
 void DaemonProcess::WriteInput(std::string_view bytes) {
   const std::lock_guard lock(input_mutex_);
   DWORD written_size = 0;
-  CheckSuccess(WriteFile(input_.get(), bytes.data(), bytes.size(),
-                         &written_size, nullptr),
+  CheckSuccess(WriteFile(input_.get(), bytes.data(), bytes.size(), &written_size, nullptr),
                "WriteFile(daemon input)");
 }
 
@@ -111,8 +100,6 @@ void DaemonProcess::StopProcess(DWORD timeout_ms) {
   TerminateJob();
 }
 
-void DaemonProcess::TerminateJob() {
-  TerminateJobObject(job_.get(), ERROR_PROCESS_ABORTED);
-}
+void DaemonProcess::TerminateJob() { TerminateJobObject(job_.get(), ERROR_PROCESS_ABORTED); }
 
 }  // namespace unlatch

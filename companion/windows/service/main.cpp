@@ -28,8 +28,8 @@ void ReportState(DWORD state, DWORD error_code = NO_ERROR) {
   status.dwCurrentState = state;
   status.dwWin32ExitCode = error_code;
   if (state == SERVICE_RUNNING) {
-    status.dwControlsAccepted = SERVICE_ACCEPT_STOP | SERVICE_ACCEPT_SHUTDOWN |
-                                SERVICE_ACCEPT_POWEREVENT;
+    status.dwControlsAccepted =
+        SERVICE_ACCEPT_STOP | SERVICE_ACCEPT_SHUTDOWN | SERVICE_ACCEPT_POWEREVENT;
   } else if (state == SERVICE_STOP_PENDING) {
     status.dwWaitHint = kPendingStateWaitHintMs;
   }
@@ -66,10 +66,8 @@ std::filesystem::path GetInstallDirectory() {
 // PATH can contain directories that users may write to.
 void RestrictSearchPath() {
   wchar_t system_directory[MAX_PATH];
-  CheckSuccess(GetSystemDirectoryW(system_directory, MAX_PATH) > 0,
-               "GetSystemDirectoryW");
-  CheckSuccess(SetEnvironmentVariableW(L"PATH", system_directory),
-               "SetEnvironmentVariableW(PATH)");
+  CheckSuccess(GetSystemDirectoryW(system_directory, MAX_PATH) > 0, "GetSystemDirectoryW");
+  CheckSuccess(SetEnvironmentVariableW(L"PATH", system_directory), "SetEnvironmentVariableW(PATH)");
 }
 
 void RunService() {
@@ -95,8 +93,7 @@ void RunService() {
 }
 
 void WINAPI ServiceMain(DWORD, wchar_t**) {
-  status_handle =
-      RegisterServiceCtrlHandlerExW(service_name, HandleControl, nullptr);
+  status_handle = RegisterServiceCtrlHandlerExW(service_name, HandleControl, nullptr);
   // The service manager records a nonzero error code in the System event log.
   try {
     RunService();
@@ -110,12 +107,9 @@ void WINAPI ServiceMain(DWORD, wchar_t**) {
 }  // namespace unlatch
 
 int wmain() {
-  const SERVICE_TABLE_ENTRYW services[] = {
-      {unlatch::service_name, unlatch::ServiceMain}, {}};
+  const SERVICE_TABLE_ENTRYW services[] = {{unlatch::service_name, unlatch::ServiceMain}, {}};
   if (!StartServiceCtrlDispatcherW(services)) {
-    std::fputs(
-        "This program is a Windows service. Run \"Start-Service Unlatch\".\n",
-        stderr);
+    std::fputs("This program is a Windows service. Run \"Start-Service Unlatch\".\n", stderr);
     return EXIT_FAILURE;
   }
   return EXIT_SUCCESS;

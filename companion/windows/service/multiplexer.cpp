@@ -28,13 +28,13 @@ void Multiplexer::AddClient(Pipe pipe) {
   const uint32_t connection_id = next_connection_id_++;
   const std::lock_guard lock(clients_mutex_);
   clients_[connection_id] = std::make_shared<Client>(std::move(pipe));
-  client_threads_.push_back(std::async(
-      std::launch::async, &Multiplexer::ServeClient, this, connection_id));
+  client_threads_.push_back(
+      std::async(std::launch::async, &Multiplexer::ServeClient, this, connection_id));
 }
 
 void Multiplexer::ForwardDaemonFrame() {
-  const SecretBytes payload = ReadFrame(
-      [this](size_t max_size) { return daemon_.ReadOutput(max_size); });
+  const SecretBytes payload =
+      ReadFrame([this](size_t max_size) { return daemon_.ReadOutput(max_size); });
   const ServiceFrame frame = ParseServiceFrame(GetView(payload));
   const std::shared_ptr<Client> client = FindClient(frame.connection_id);
   if (!client) {
@@ -77,14 +77,12 @@ void Multiplexer::ForwardClientBytes(uint32_t connection_id, Client& client) {
     SendToDaemon({FrameType::kData, connection_id, GetView(first_chunk)});
   }
   while (true) {
-    const SecretBytes chunk =
-        client.pipe.ReadChunk(kChunkSize, INFINITE, close_event);
+    const SecretBytes chunk = client.pipe.ReadChunk(kChunkSize, INFINITE, close_event);
     SendToDaemon({FrameType::kData, connection_id, GetView(chunk)});
   }
 }
 
-std::shared_ptr<Multiplexer::Client> Multiplexer::FindClient(
-    uint32_t connection_id) {
+std::shared_ptr<Multiplexer::Client> Multiplexer::FindClient(uint32_t connection_id) {
   const std::lock_guard lock(clients_mutex_);
   const auto entry = clients_.find(connection_id);
   return entry == clients_.end() ? nullptr : entry->second;

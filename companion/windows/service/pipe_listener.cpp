@@ -13,10 +13,10 @@ Pipe CreatePipeInstance(DWORD open_flags) {
   const LocalPointer<void> descriptor = CreatePipeSecurityDescriptor();
   SECURITY_ATTRIBUTES attributes = {sizeof(attributes), descriptor.get(),
                                     /*bInheritHandle=*/FALSE};
-  const HANDLE handle = CreateNamedPipeW(
-      kPipeName, PIPE_ACCESS_DUPLEX | FILE_FLAG_OVERLAPPED | open_flags,
-      PIPE_TYPE_BYTE | PIPE_REJECT_REMOTE_CLIENTS, PIPE_UNLIMITED_INSTANCES,
-      kBufferSize, kBufferSize, 0, &attributes);
+  const HANDLE handle =
+      CreateNamedPipeW(kPipeName, PIPE_ACCESS_DUPLEX | FILE_FLAG_OVERLAPPED | open_flags,
+                       PIPE_TYPE_BYTE | PIPE_REJECT_REMOTE_CLIENTS, PIPE_UNLIMITED_INSTANCES,
+                       kBufferSize, kBufferSize, 0, &attributes);
   return Pipe(AdoptHandle(handle, "CreateNamedPipeW"));
 }
 

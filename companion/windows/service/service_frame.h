@@ -36,8 +36,7 @@ inline SecretBytes EncodeServiceFrame(const ServiceFrame& frame) {
 inline ServiceFrame ParseServiceFrame(std::string_view payload) {
   constexpr size_t kConnectionIdOffset = 1;
   constexpr size_t kDataOffset = 5;
-  return {static_cast<FrameType>(payload.at(0)),
-          DecodeUint32(payload.substr(kConnectionIdOffset)),
+  return {static_cast<FrameType>(payload.at(0)), DecodeUint32(payload.substr(kConnectionIdOffset)),
           payload.substr(kDataOffset)};
 }
 

@@ -14,11 +14,9 @@ class ServiceLog {
   explicit ServiceLog(const std::filesystem::path& path) {
     SECURITY_ATTRIBUTES attributes = {sizeof(attributes), nullptr,
                                       /*bInheritHandle=*/TRUE};
-    file_ =
-        AdoptHandle(CreateFileW(path.c_str(), GENERIC_WRITE,
-                                FILE_SHARE_READ | FILE_SHARE_WRITE, &attributes,
-                                CREATE_ALWAYS, FILE_ATTRIBUTE_NORMAL, nullptr),
-                    "CreateFileW(service log)");
+    file_ = AdoptHandle(CreateFileW(path.c_str(), GENERIC_WRITE, FILE_SHARE_READ | FILE_SHARE_WRITE,
+                                    &attributes, CREATE_ALWAYS, FILE_ATTRIBUTE_NORMAL, nullptr),
+                        "CreateFileW(service log)");
   }
 
   HANDLE GetHandle() const { return file_.get(); }

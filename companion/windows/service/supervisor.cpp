@@ -57,15 +57,28 @@ void RunDaemon(const SupervisorOptions& options) {
   if (WaitForEither(exit_signal, options.stop_event, INFINITE) != exit_signal) {
     daemon.StopProcess(kExitTimeoutMs);
   }
-  options.log.WriteLine("daemon exited with code " +
-                        std::to_string(daemon.GetExitCode()));
+  options.log.WriteLine("daemon exited with code " + std::to_string(daemon.GetExitCode()));
+}
+
+// Returns after `delay_ms` or `stop_event`. Until then it disconnects each client at once, which
+// would otherwise wait for a response until its timeout.
+void WaitBeforeRestart(const SupervisorOptions& options, DWORD delay_ms) {
+  const UniqueHandle delay_end_event = CreateManualResetEvent();
+  // The future joins the thread and discards the exception that ends its loop.
+  const std::future<void> refusal_thread = std::async(std::launch::async, [&] {
+    while (true) {
+      options.listener.AcceptClient(delay_end_event.get());
+    }
+  });
+  WaitForSignal(options.stop_event, delay_ms);
+  SetEvent(delay_end_event.get());
 }
 
 }  // namespace
 
 void SuperviseDaemon(const SupervisorOptions& options) {
   DWORD restart_delay_ms = kMinRestartDelayMs;
-  while (true) {
+  while (!WaitForSignal(options.stop_event, 0)) {
     const ULONGLONG start_time_ms = GetTickCount64();
     try {
       RunDaemon(options);
@@ -76,9 +89,7 @@ void SuperviseDaemon(const SupervisorOptions& options) {
     if (GetTickCount64() - start_time_ms > kMaxRestartDelayMs) {
       restart_delay_ms = kMinRestartDelayMs;
     }
-    if (WaitForSignal(options.stop_event, restart_delay_ms)) {
-      return;
-    }
+    WaitBeforeRestart(options, restart_delay_ms);
     restart_delay_ms = std::min(2 * restart_delay_ms, kMaxRestartDelayMs);
   }
 }
