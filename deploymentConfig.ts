@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import deploymentJson from './deployment.json';
 
 export type DeploymentValues = typeof deploymentJson;

@@ -1,5 +1,5 @@
 import type { Receipt } from '@unlatch/relay/contract';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ReceiptVerifier } from '../../functions/src/dependencies';
 
 const devPurchaseSchema = z.object({

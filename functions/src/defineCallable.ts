@@ -10,7 +10,7 @@ import {
   onCall,
   type CallableOptions,
 } from 'firebase-functions/https';
-import { z } from 'zod';
+import * as z from 'zod';
 import { parseClientNetwork, type Caller } from './caller';
 
 /** The request fields that the owner types, with the reason that the app shows for each. */

@@ -1,5 +1,5 @@
 import { keySchema, uuidSchema } from '@unlatch/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;

@@ -1,5 +1,5 @@
 import { hexIdSchema, MAX_DEVICE_COUNT } from '@unlatch/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The collections that firestore.rules opens to clients. */
 export const COLLECTIONS = {

@@ -46,7 +46,8 @@ export function subscribeToEnvelopes(
     }
   }
 
-  function scheduleOfflineReport(): void {
+  function handleOutOfSync(): void {
+    cancelKeepAlive?.();
     cancelOfflineReport ??= clock.startTimer(timeouts.offlineDelayMs, () =>
       reportConnection(false),
     );
@@ -91,7 +92,7 @@ export function subscribeToEnvelopes(
 
   const unsubscribe = connection.subscribeToQuery(
     firestore => buildEnvelopeQuery(firestore, 'to', endpointId),
-    { onSnapshot: handleSnapshot, onOutOfSync: scheduleOfflineReport },
+    { onSnapshot: handleSnapshot, onOutOfSync: handleOutOfSync },
   );
   return () => {
     cancelKeepAlive?.();

@@ -17,6 +17,7 @@ import type { FirebaseConfig } from '../../deploymentConfig';
 export interface FirebaseClient {
   auth: Auth;
   functions: Functions;
+  firestoreOrigin: string;
   /** The previous instance must have been terminated. */
   createFirestore(): Firestore;
   close(): Promise<void>;
@@ -38,6 +39,7 @@ export function createFirebaseClient(
   return {
     auth: initializeAuth(app, { persistence }),
     functions: getFunctions(app, functionsRegion),
+    firestoreOrigin: 'https://firestore.googleapis.com',
     createFirestore: () => initializeFirestore(app, {}),
     close: () => deleteApp(app),
   };

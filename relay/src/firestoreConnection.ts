@@ -6,6 +6,8 @@ import {
   type Query,
   type QuerySnapshot,
 } from 'firebase/firestore';
+import type { FirebaseClient } from './firebaseClient';
+import { pollUntilReachable } from './reachability';
 import { getRelayErrorCode } from './relayError';
 import type { RelayTiming } from './relayTimeouts';
 
@@ -34,14 +36,14 @@ export interface QueryObserver {
  * backoff, so every recovery here replaces the instance.
  */
 export class FirestoreConnection {
-  private readonly createFirestore: () => Firestore;
+  private readonly client: FirebaseClient;
   private readonly timing: RelayTiming;
   private readonly tasks = new Set<Task>();
   private readonly abortCallbacks = new Set<() => void>();
   private instance: Instance | null = null;
 
-  constructor(createFirestore: () => Firestore, timing: RelayTiming) {
-    this.createFirestore = createFirestore;
+  constructor(client: FirebaseClient, timing: RelayTiming) {
+    this.client = client;
     this.timing = timing;
   }
 
@@ -162,16 +164,20 @@ export class FirestoreConnection {
 
   private getInstance(): Instance {
     this.instance ??= {
-      firestore: this.createFirestore(),
+      firestore: this.client.createFirestore(),
       isEstablished: false,
     };
     return this.instance;
   }
 
+  /** Creating an instance costs far more CPU time than a probe, so it waits for the network. */
   private scheduleReconnect(instance: Instance, delayMs: number): void {
     if (instance === this.instance) {
-      instance.cancelReconnect ??= this.timing.clock.startTimer(delayMs, () =>
-        this.reconnect(),
+      instance.cancelReconnect ??= pollUntilReachable(
+        this.timing.clock,
+        this.client.firestoreOrigin,
+        delayMs,
+        () => this.reconnect(),
       );
     }
   }

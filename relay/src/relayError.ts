@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { errorDetailsSchema, type ErrorDetails } from '../contract';
 
 export type RelayErrorCode =

@@ -7,7 +7,7 @@ export interface RelayTimeouts {
   operationTimeoutMs: number;
   /** Time without a response after which an established connection is replaced. */
   stallTimeoutMs: number;
-  /** Delay between connection attempts while the relay is unreachable. */
+  /** Interval of the reachability probe while the relay is unreachable. */
   reconnectDelayMs: number;
   /** Time for which a listener must be out of sync before it reports a lost connection. */
   offlineDelayMs: number;

@@ -52,7 +52,7 @@ export class FirebaseRelayTransport implements RelayTransport {
     this.client = client;
     this.options = options;
     this.timing = timing;
-    this.connection = new FirestoreConnection(client.createFirestore, timing);
+    this.connection = new FirestoreConnection(client, timing);
     this.writer = new EnvelopeWriter(this.connection, timing);
     this.callFunction = createFunctionCaller(
       client.functions,

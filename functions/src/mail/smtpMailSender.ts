@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { MailSender } from '../dependencies';
 
 const SMTP_TIMEOUT_MS = 10_000;

@@ -1,7 +1,7 @@
 import { DEFAULT_TIMEOUTS, type Clock } from '@unlatch/protocol';
 import { SignJWT } from 'jose';
 import { createPrivateKey } from 'node:crypto';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { PushSender } from '../dependencies';
 import { Http2Client } from './http2Client';
 

@@ -1,5 +1,5 @@
 import { DEFAULT_TIMEOUTS } from '@unlatch/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { PushSender } from '../dependencies';
 import { fetchGoogleApi, type GoogleApi } from '../googleApi';
 

@@ -6,7 +6,7 @@ import {
   importX509,
 } from 'jose';
 import assert from 'node:assert';
-import { z } from 'zod';
+import * as z from 'zod';
 
 // Apple's root also certifies developers' keys. Only these extensions identify the App Store's.
 export const RECEIPT_SIGNING_OID = '1.2.840.113635.100.6.11.1';

@@ -1,6 +1,6 @@
 import { X509Certificate } from '@peculiar/x509';
 import { warn } from 'firebase-functions/logger';
-import { z } from 'zod';
+import * as z from 'zod';
 import { verifyAppStoreSignature } from './appStoreSignature';
 import type { ProductCatalog, StoreVerifier } from './storeVerifier';
 

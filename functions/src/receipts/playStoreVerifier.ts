@@ -1,5 +1,5 @@
 import { warn } from 'firebase-functions/logger';
-import { z } from 'zod';
+import * as z from 'zod';
 import { fetchGoogleApi, type GoogleApi } from '../googleApi';
 import type { ProductCatalog, StoreVerifier } from './storeVerifier';
 

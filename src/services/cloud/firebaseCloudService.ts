@@ -32,7 +32,7 @@ export function createFirebaseCloudService(
   timing: RelayTiming = DEFAULT_RELAY_TIMING,
 ): FirebaseCloudService {
   const { auth } = client;
-  const connection = new FirestoreConnection(client.createFirestore, timing);
+  const connection = new FirestoreConnection(client, timing);
   const writer = new EnvelopeWriter(connection, timing);
   const callFunction = createFunctionCaller(
     client.functions,
