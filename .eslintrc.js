@@ -116,6 +116,14 @@ module.exports = {
   rules: {
     'import/no-duplicates': 'error',
     'no-nested-ternary': 'error',
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'ImportDeclaration[source.value="zod"] ImportSpecifier[imported.name="z"]',
+        message: 'Use `import * as z`; the named export prevents tree shaking.',
+      },
+    ],
     'no-void': ['error', { allowAsStatement: true }],
   },
   overrides: [

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from './bytes';
 import { IV_BYTES, MAX_CIPHERTEXT_LENGTH, PROTOCOL_VERSION } from './constants';
 import type { CryptoPrimitives } from './cryptoPrimitives';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { decodeBase64 } from './bytes';
 import { KEY_BYTES, MAX_NAME_LENGTH, NONCE_BYTES } from './constants';
 

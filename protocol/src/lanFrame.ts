@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { decodeUtf8, encodeUtf8 } from './bytes';
 import { PROTOCOL_VERSION } from './constants';
 import { envelopeSchema, type Envelope } from './envelope';

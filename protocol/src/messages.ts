@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   MAX_ADDRESS_COUNT,
   MAX_COMMAND_LENGTH,

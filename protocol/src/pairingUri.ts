@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_ADDRESS_COUNT, PROTOCOL_VERSION } from './constants';
 import { hexIdSchema, ipAddressSchema, portSchema } from './fieldSchemas';
 import { parsePairingCode } from './pairingCode';

@@ -3,7 +3,7 @@ import {
   envelopeSchema,
   operatingSystemSchema,
 } from '@unlatch/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Times in stored records are epoch milliseconds on the phone's clock. */
 export const deviceSchema = z.object({

@@ -1,5 +1,5 @@
 import { connectionModeSchema, requestKindSchema } from '@unlatch/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const requestStatusSchema = z.object({
   state: z.enum([

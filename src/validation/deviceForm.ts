@@ -1,5 +1,5 @@
 import { connectionModeSchema, normalizeMacAddress } from '@unlatch/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createDisplayNameSchema, rejectInput } from './fieldSchemas';
 
 const macAddressFieldSchema = z

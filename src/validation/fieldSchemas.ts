@@ -1,5 +1,5 @@
 import { ipAddressSchema } from '@unlatch/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_DISPLAY_NAME_LENGTH } from '../constants/limits';
 import { cleanDisplayName, isNameInUse } from './displayName';
 

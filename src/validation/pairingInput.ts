@@ -4,7 +4,7 @@ import {
   parsePairingUri,
   portSchema,
 } from '@unlatch/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getVersionFailure } from '../services/transport/connectionError';
 import type { PairingTarget } from '../types/pairing';
 import { hostSchema, rejectInput, requiredTextSchema } from './fieldSchemas';

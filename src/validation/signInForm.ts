@@ -1,5 +1,5 @@
 import { emailSchema, signInCodeSchema } from '@unlatch/relay/contract';
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   rejectInput,
   requiredTextSchema,

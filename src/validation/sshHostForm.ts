@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@unlatch/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   createDisplayNameSchema,
   hostSchema,

@@ -25,8 +25,14 @@ export function selectRelayCompanionIds(state: RootState): string[] {
   ];
 }
 
+export function selectCloudDeviceIds(state: RootState): string[] {
+  return state.devices
+    .filter(({ mode }) => mode === 'cloud')
+    .map(({ id }) => id);
+}
+
 export function selectHasCloudDevice(state: RootState): boolean {
-  return state.devices.some(device => device.mode === 'cloud');
+  return selectCloudDeviceIds(state).length > 0;
 }
 
 export function selectIsCloudOffline(state: RootState): boolean {

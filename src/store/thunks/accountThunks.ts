@@ -1,5 +1,7 @@
+import type { ConnectionMode } from '@unlatch/protocol';
 import { CloudError, type CloudErrorCode } from '../../services/cloudService';
 import { checkSuccess } from '../../utils/async';
+import { selectCloudDeviceIds } from '../selectors/cloudSelectors';
 import { signedIn, signedOut } from '../slices/accountSlice';
 import { deviceUpdated, sequenceIncremented } from '../slices/devicesSlice';
 import type { AppThunk, AsyncAppThunk } from '../thunkContext';
@@ -80,20 +82,27 @@ export function signIn(
   };
 }
 
-/** Switches every Cloud device to Wi-Fi, tells the reachable companions, and removes the account from the phone. */
-export function turnOffCloud(): AsyncAppThunk {
-  return async (dispatch, getState) => {
-    const cloudDeviceIds = getState()
-      .devices.filter(({ mode }) => mode === 'cloud')
-      .map(({ id }) => id);
-    for (const deviceId of cloudDeviceIds) {
-      dispatch(deviceUpdated({ deviceId, changes: { mode: 'wifi' } }));
+/** Changes the mode of the devices, and waits briefly until their companions have confirmed it. */
+function switchDevices(
+  deviceIds: string[],
+  mode: ConnectionMode,
+): AsyncAppThunk {
+  return async dispatch => {
+    for (const deviceId of deviceIds) {
+      dispatch(deviceUpdated({ deviceId, changes: { mode } }));
       dispatch(sequenceIncremented({ deviceId, messageType: 'configure' }));
     }
     await dispatch(saveState());
     await Promise.all(
-      cloudDeviceIds.map(deviceId => dispatch(syncConfiguration(deviceId))),
+      deviceIds.map(deviceId => dispatch(syncConfiguration(deviceId))),
     );
+  };
+}
+
+/** Switches every Cloud device to Wi-Fi, and removes the account from the phone. */
+export function turnOffCloud(): AsyncAppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(switchDevices(selectCloudDeviceIds(getState()), 'wifi'));
     dispatch(signedOut());
     await dispatch(saveState());
   };
@@ -111,7 +120,10 @@ export function signOut(): AsyncAppThunk {
 }
 
 export function deleteAccount(): AsyncAppThunk<'deleted' | CloudErrorCode> {
-  return async (dispatch, _getState, context) => {
+  return async (dispatch, getState, context) => {
+    const cloudDeviceIds = selectCloudDeviceIds(getState());
+    // The relay refuses the account's envelopes once it is deleted.
+    await dispatch(switchDevices(cloudDeviceIds, 'wifi'));
     context.isDeletingAccount = true;
     try {
       const cloud = await context.relay.getCloud();
@@ -119,6 +131,7 @@ export function deleteAccount(): AsyncAppThunk<'deleted' | CloudErrorCode> {
       await dispatch(turnOffCloud());
       return 'deleted';
     } catch (error) {
+      void dispatch(switchDevices(cloudDeviceIds, 'cloud'));
       return dispatch(classifyError(error));
     } finally {
       context.isDeletingAccount = false;

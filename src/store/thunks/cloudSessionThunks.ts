@@ -79,8 +79,9 @@ export function startCloudSession(): AppThunk {
       }
     }
 
-    function handleSignInChange(isSignedIn: boolean): void {
-      if (isSignedIn) {
+    // A renewal or a change of the phone's clock can happen during any stay in the background.
+    function refreshSession(isActive: boolean): void {
+      if (isActive) {
         // Without a push token, requests still arrive while the app is open.
         void Promise.allSettled([
           watchUser(),
@@ -99,7 +100,7 @@ export function startCloudSession(): AppThunk {
     subscriptions.add(
       push.onMessage(requestId => dispatch(verifyListener(requestId))),
     );
-    dispatch(observeState(state => state.account !== null, handleSignInChange));
+    dispatch(observeState(selectNeedsRelayListener, refreshSession));
     dispatch(
       observeState(selectNeedsRelayListener, isNeeded =>
         isNeeded ? startListener() : relay.stopListening(),
