@@ -32,8 +32,10 @@ async function answerConfirmation(
   return /^\s*y(es)?\s*$/i.test(line ?? '') ? 'yes' : null;
 }
 
-async function answerPrompt(prompt: string): Promise<string | null> {
-  const terminal = openTerminal();
+async function answerPrompt(
+  prompt: string,
+  terminal: Terminal | null,
+): Promise<string | null> {
   switch (process.env.SSH_ASKPASS_PROMPT) {
     case 'none':
       terminal?.writeLine(prompt);
@@ -45,10 +47,15 @@ async function answerPrompt(prompt: string): Promise<string | null> {
   }
 }
 
-void answerPrompt(process.argv[2] ?? 'Password: ').then(answer => {
+async function main(): Promise<void> {
+  const terminal = openTerminal();
+  const answer = await answerPrompt(process.argv[2] ?? 'Password: ', terminal);
+  terminal?.close();
   if (answer === null) {
     process.exitCode = 1;
   } else {
     process.stdout.write(`${answer}\n`);
   }
-});
+}
+
+void main();

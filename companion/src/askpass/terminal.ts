@@ -48,6 +48,11 @@ export class Terminal {
       });
     });
   }
+
+  /** An open input stream would keep the process, and therefore ssh, waiting. */
+  close(): void {
+    this.input.destroy();
+  }
 }
 
 /** Returns null if the process has no controlling terminal. */
