@@ -94,6 +94,13 @@ describe('mDNS', () => {
     ]);
   });
 
+  test('a start that never finishes does not prevent the daemon from stopping', async () => {
+    const startAdvertiser = () => new Promise(() => {});
+    const daemon = await startTestDaemon({ network: { startAdvertiser } });
+    await daemon.stop();
+    expect(daemon.getState().isRunning).toBe(false);
+  });
+
   test('a failure is reported in the status instead of stopping the daemon', async () => {
     const startAdvertiser = () => Promise.reject(new Error('EADDRINUSE'));
     const daemon = await startTestDaemon({ network: { startAdvertiser } });

@@ -12,10 +12,13 @@ export interface Prompter {
   close(): void;
 }
 
-const PASSWORD_RULE = `A password must have 1 to ${MAX_PASSWORD_BYTES} bytes.`;
-
-function isValidPassword(text: string): boolean {
-  return passwordSchema.safeParse(text).success;
+function findPasswordError(text: string): string | null {
+  if (passwordSchema.safeParse(text).success) {
+    return null;
+  }
+  return text === ''
+    ? 'The password is empty.'
+    : `The password is longer than ${MAX_PASSWORD_BYTES} bytes.`;
 }
 
 function createTerminalPrompter(): Prompter {
@@ -24,7 +27,7 @@ function createTerminalPrompter(): Prompter {
   return {
     readPassword: message =>
       password(
-        { message, validate: text => isValidPassword(text) || PASSWORD_RULE },
+        { message, validate: text => findPasswordError(text) ?? true },
         promptContext,
       ),
     readConfirmation: message =>
@@ -42,10 +45,11 @@ function createLinePrompter(): Prompter {
   return {
     async readPassword() {
       const line = await readLine();
-      if (!isValidPassword(line)) {
+      const passwordError = findPasswordError(line);
+      if (passwordError !== null) {
         throw new CompanionError(
           'invalidInput',
-          `Without a terminal, the first line of standard input is the password. ${PASSWORD_RULE}`,
+          `Without a terminal, the first line of standard input is the password. ${passwordError}`,
         );
       }
       return line;

@@ -76,6 +76,8 @@ export const localResponseSchema = z.discriminatedUnion('type', [
   defineMessage('pairingStarted', {
     pairingCode: z.string(),
     uri: z.string(),
+    address: z.string().optional(),
+    lanPort: integerSchema,
     timeoutMs: integerSchema,
   }),
   defineMessage('warning', { message: z.string() }),
@@ -93,7 +95,6 @@ export const localResponseSchema = z.discriminatedUnion('type', [
   }),
   defineMessage('status', {
     isPrivileged: booleanSchema,
-    companionId: hexIdSchema,
     lanPort: integerSchema,
     mdns: z.enum(['disabled', 'starting', 'advertising', 'failed']),
     mdnsError: z.string().optional(),

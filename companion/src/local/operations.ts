@@ -95,7 +95,6 @@ function getStatus(
   return {
     type: 'status',
     isPrivileged: caller.role !== 'user',
-    companionId: companion.companionId,
     lanPort: companion.dependencies.lanPort,
     mdns: mdns.state,
     mdnsError: 'reason' in mdns ? mdns.reason : undefined,

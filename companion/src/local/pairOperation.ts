@@ -56,6 +56,8 @@ export async function runPairOperation(
       type: 'pairingStarted',
       pairingCode: session.pairingCode,
       uri: pairing.formatUri(session),
+      address: dependencies.network.getLanAddresses().addresses[0],
+      lanPort: dependencies.lanPort,
       timeoutMs: dependencies.timeouts.pairingCodeLifetimeMs,
     });
     if (!isLocalOnly) {

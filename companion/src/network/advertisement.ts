@@ -11,10 +11,10 @@ export class Advertisement {
   private status: AdvertisementStatus = { state: 'disabled' };
   private advertiser: Advertiser | null = null;
   private pairingId: string | null = null;
-  private readonly startup: Promise<void>;
+  private isClosed = false;
 
   constructor(network: Network, options: AdvertiserOptions, logger: Logger) {
-    this.startup = this.startAdvertiser(network, options).catch(error => {
+    this.startAdvertiser(network, options).catch(error => {
       const reason = getErrorMessage(error);
       this.status = { state: 'failed', reason };
       logger.logEvent('mdnsFailed', { error: reason });
@@ -30,8 +30,9 @@ export class Advertisement {
     this.advertiser?.setPairingId(pairingId);
   }
 
+  /** Does not wait for a start in progress, because probing can retry indefinitely. */
   async close(): Promise<void> {
-    await this.startup;
+    this.isClosed = true;
     const { advertiser } = this;
     this.advertiser = null;
     await advertiser?.close();
@@ -44,7 +45,9 @@ export class Advertisement {
     this.status = { state: 'starting' };
     this.advertiser = await network.startAdvertiser(options);
     this.status = { state: 'advertising' };
-    if (this.pairingId !== null) {
+    if (this.isClosed) {
+      await this.close();
+    } else if (this.pairingId !== null) {
       this.advertiser.setPairingId(this.pairingId);
     }
   }

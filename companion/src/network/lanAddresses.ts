@@ -3,14 +3,17 @@ import ipaddr from 'ipaddr.js';
 import type { NetworkInterfaceInfo } from 'node:os';
 import type { LanAddresses } from './network';
 
-const NULL_MAC_ADDRESS = '00:00:00:00:00:00';
+/** A tunnel has no MAC address; VirtualBox and VMware host adapters have fixed prefixes. */
+const VIRTUAL_MAC_ADDRESS = /^(00:00:00:00:00:00|0a:00:27|00:50:56:c0)/i;
 
 /** Names of VPN, container and hypervisor interfaces on Linux, macOS and Windows. */
 const VIRTUAL_INTERFACE_NAME =
   /^(awdl|br-|bridge1\d\d|cali|cni|docker|flannel|ham|incus|llw|lx[cd]|podman|ppp|tap|u?tun|vboxnet|veth(?!ernet)|virbr|vmnet|wg|zt)|default switch|hyper-v|tailscale|virtualbox|vmware|vpn|wireguard|wsl|zerotier/i;
 
 function isVirtualInterface(name: string, info: NetworkInterfaceInfo): boolean {
-  return VIRTUAL_INTERFACE_NAME.test(name) || info.mac === NULL_MAC_ADDRESS;
+  return (
+    VIRTUAL_INTERFACE_NAME.test(name) || VIRTUAL_MAC_ADDRESS.test(info.mac)
+  );
 }
 
 /** An IPv6 link-local address is useless without the phone's own zone index. */

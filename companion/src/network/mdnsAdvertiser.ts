@@ -6,7 +6,8 @@ export async function startMdnsAdvertiser({
   companionId,
   lanPort,
 }: AdvertiserOptions): Promise<Advertiser> {
-  const responder = getResponder();
+  // ciao throws an uncaught assertion for an IPv4 packet on an interface that has only IPv6.
+  const responder = getResponder({ excludeIpv6Only: true });
   const service = responder.createService({
     // Also the host name, so it must differ from the one that the OS's own responder defends.
     name: `unlatch-${companionId.slice(0, 8)}`,

@@ -1,4 +1,5 @@
 import { DEFAULT_TIMEOUTS, systemClock } from '@unlatch/protocol';
+import { Console } from 'node:console';
 import { startDaemon } from '../../daemon';
 import { createDeferred } from '../../deferred';
 import { nodeCrypto } from '../../nodeCrypto';
@@ -9,6 +10,9 @@ export async function runDaemonCommand(
   { platform, stateDirectory, loadConnectivity }: CliContext,
   port: number,
 ): Promise<void> {
+  // ciao and Firebase print diagnostics with console.log.
+  globalThis.console = new Console(process.stderr);
+
   const shutdownRequest = createDeferred();
   const onShutdownRequest = () => shutdownRequest.resolve();
   process.once('SIGINT', onShutdownRequest);
@@ -28,6 +32,6 @@ export async function runDaemonCommand(
 
   await shutdownRequest.promise;
   await daemon.stop();
-  // Firebase's gRPC channel can keep the event loop alive after the relay has closed.
+  // An mDNS start that is still in progress would keep the event loop alive.
   process.exit();
 }

@@ -2,7 +2,6 @@ import {
   DEFAULT_LAN_PORT,
   DEFAULT_TIMEOUTS,
   formatPairingCode,
-  parsePairingUri,
 } from '@unlatch/protocol';
 import { isIPv6 } from 'node:net';
 import { renderUnicodeCompact } from 'uqr';
@@ -15,6 +14,8 @@ import type { LocalResponseOf } from '../../local/localMessages';
 import type { CliContext } from '../cliContext';
 import { assertPrivileged, sendRequest } from '../daemonRequests';
 import { runWithPrompter, type Prompter } from '../prompter';
+
+type PairingStarted = LocalResponseOf<'pairingStarted'>;
 
 /** From the fixed part of the 256-color palette, which terminal themes do not change. */
 const WHITE_ON_BLACK = '\u001B[38;5;231;48;5;16m';
@@ -29,32 +30,26 @@ function renderQrCode(uri: string): string {
     : text;
 }
 
-/** Returns what the owner types in the app when mDNS is blocked. */
-function formatAddress(uri: string): string {
-  const result = parsePairingUri(uri);
-  const payload = result.status === 'valid' ? result.payload : undefined;
-  const address = payload?.addresses[0];
-  if (payload === undefined || address === undefined) {
-    return 'none (this computer is not on a network)';
+/** Returns the sentence with the address that the owner types in the app when mDNS is blocked. */
+function formatAddressHint({ address, lanPort }: PairingStarted): string {
+  if (address === undefined) {
+    return 'This computer is not connected to a network.';
   }
-  if (payload.lanPort === DEFAULT_LAN_PORT) {
-    return address;
-  }
-  return `${isIPv6(address) ? `[${address}]` : address}:${payload.lanPort}`;
+  const host = isIPv6(address) ? `[${address}]` : address;
+  const endpoint =
+    lanPort === DEFAULT_LAN_PORT ? address : `${host}:${lanPort}`;
+  return `If the app asks for this computer's address, type ${endpoint}`;
 }
 
-function printInstructions(started: LocalResponseOf<'pairingStarted'>): void {
+function printInstructions(started: PairingStarted): void {
   const { uri, pairingCode, timeoutMs } = started;
   const minuteCount = Math.round(timeoutMs / MILLISECONDS_PER_MINUTE);
-  // The QR code is last, so that all of it stays visible in a window of 24 rows.
+  // The two codes are last, so that they stay visible in a window of 24 rows.
   console.log(`
 ${uri}
 
-Without a camera, type this in the app:
-  Code:     ${formatPairingCode(pairingCode)}
-  Address:  ${formatAddress(uri)}
-
-Scan this with the Unlatch app within ${minuteCount} minutes:
+${formatAddressHint(started)}
+Within ${minuteCount} minutes, scan this in the Unlatch app or type ${formatPairingCode(pairingCode)}
 ${renderQrCode(uri)}`);
 }
 

@@ -1,4 +1,5 @@
 import { formatPairingUri, MAX_NAME_LENGTH } from '@unlatch/protocol';
+import { isIPv4 } from 'node:net';
 import type { Pairing, UnpairNotice } from '../../state/companionState';
 import { truncateText } from '../../text';
 import { createChannelEnvelope } from '../createEnvelope';
@@ -9,8 +10,14 @@ import type { PasswordService } from '../passwordService';
 import type { UnlockCoordinator } from '../unlock/unlockCoordinator';
 import { PairingSession } from './pairingSession';
 
-/** More addresses would make the QR code too large for a terminal window. */
-const MAX_URI_ADDRESS_COUNT = 4;
+const MAX_URI_ADDRESS_COUNT = 3;
+
+/** Keeps the QR code small enough for a terminal window. The phone gets all addresses in `status`. */
+function selectUriAddresses(addresses: string[]): string[] {
+  return addresses
+    .filter((address, index) => index === 0 || isIPv4(address))
+    .slice(0, MAX_URI_ADDRESS_COUNT);
+}
 
 export interface PairingParameters {
   user: string;
@@ -68,7 +75,7 @@ export class PairingService {
       pairingCode,
       companionId,
       lanPort,
-      addresses: addresses.slice(0, MAX_URI_ADDRESS_COUNT),
+      addresses: selectUriAddresses(addresses),
     });
   }
 

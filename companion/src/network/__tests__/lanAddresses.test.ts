@@ -51,12 +51,15 @@ test.each(['eth0', 'enp3s0', 'en0', 'br0', 'Wi-Fi', 'vEthernet (External)'])(
   },
 );
 
-test('an interface without a MAC address counts as virtual', () => {
-  const tunnel = createInterface('10.8.0.2/24', { mac: '00:00:00:00:00:00' });
-  expect(selectLanAddresses({ office: [tunnel] })).toEqual({
-    addresses: ['10.8.0.2'],
-  });
-});
+test.each(['00:00:00:00:00:00', '0a:00:27:00:00:05'])(
+  'an interface with the MAC address %s counts as virtual',
+  mac => {
+    const interfaces = {
+      'Ethernet 2': [createInterface('10.8.0.2/24', { mac })],
+    };
+    expect(selectLanAddresses(interfaces)).toEqual({ addresses: ['10.8.0.2'] });
+  },
+);
 
 test('loopback and IPv6 link-local addresses are left out', () => {
   const interfaces = {
