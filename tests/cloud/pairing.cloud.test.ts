@@ -1,6 +1,6 @@
 import { formatPairingCode } from '@unlatch/protocol';
 import { selectDevice } from '../../src/store/selectors/deviceSelectors';
-import { signOut } from '../../src/store/thunks/accountThunks';
+import { deleteAccount, signOut } from '../../src/store/thunks/accountThunks';
 import { saveDevice } from '../../src/store/thunks/deviceThunks';
 import { stopApp } from '../../src/store/thunks/lifecycleThunks';
 import {
@@ -109,10 +109,13 @@ describe('mode', () => {
     expect(companion.getState().relay).toBe('idle');
   });
 
-  test('signing out switches both sides to Wi-Fi', async () => {
+  test.each([
+    ['signing out', signOut],
+    ['deleting the account', deleteAccount],
+  ])('%s switches both sides to Wi-Fi', async (_description, endSession) => {
     const { store, companion, device } = await startCloudPair();
 
-    await store.dispatch(signOut());
+    await store.dispatch(endSession());
 
     expect(selectDevice(store.getState(), device.id).mode).toBe('wifi');
     expect(companion.getState().phones).toMatchObject([{ mode: 'wifi' }]);

@@ -76,7 +76,7 @@ export class FirebaseRelayTransport implements RelayTransport {
     if (!this.writer.isSent(envelope.reqId)) {
       this.startWrite('sendUnlockRequest', async () => {
         await this.writer.sendEnvelope(envelope);
-        void this.sendPush(envelope.reqId);
+        this.sendPush(envelope.reqId);
       });
     }
   }
@@ -183,12 +183,12 @@ export class FirebaseRelayTransport implements RelayTransport {
     }
   }
 
-  private async sendPush(reqId: string): Promise<void> {
-    try {
-      await this.callFunction('sendUnlockPush', { reqId });
-    } catch (error) {
-      this.logError('sendUnlockPush', error);
-    }
+  /** Retries once. The phone collapses notifications that have the same `reqId`. */
+  private sendPush(reqId: string): void {
+    const sendAttempt = () => this.callFunction('sendUnlockPush', { reqId });
+    sendAttempt()
+      .catch(sendAttempt)
+      .catch(error => this.logError('sendUnlockPush', error));
   }
 
   /** Drops the write without a session; the daemon repeats what matters on `online`. */

@@ -1,3 +1,4 @@
+import { DEFAULT_RELAY_TIMING } from '@unlatch/relay';
 import { readDocument } from '../../../../tests/support/cloud/adminFirestore';
 import { createTestEmail } from '../../../../tests/support/cloud/emulators';
 import {
@@ -11,7 +12,7 @@ import { startFaultProxy } from '../../../../tests/support/cloud/faultProxy';
 import { waitUntil } from '../../../../tests/support/waitUntil';
 
 const { relaySecret } = generateIdentity();
-const OPERATION_TIMEOUT_MS = 10_000;
+const { operationTimeoutMs } = DEFAULT_RELAY_TIMING.timeouts;
 
 function expectCloudError(promise, code) {
   return expect(promise).rejects.toMatchObject({ name: 'CloudError', code });
@@ -74,7 +75,7 @@ describe('sign-out', () => {
     proxy.resetConnections();
 
     const signOut = cloud.signOut(endpointId);
-    clock.advanceTime(OPERATION_TIMEOUT_MS);
+    clock.advanceTime(operationTimeoutMs);
     await signOut;
 
     expect(await readUserId(cloud)).toBeNull();
@@ -119,7 +120,7 @@ describe('sendEnvelope', () => {
     const offlineWrite = phone.cloud.sendEnvelope(
       createTestEnvelope(phone, companion),
     );
-    phone.clock.advanceTime(OPERATION_TIMEOUT_MS);
+    phone.clock.advanceTime(operationTimeoutMs);
     await expectCloudError(offlineWrite, 'unreachable');
     await phone.waitForConnection(false);
 
