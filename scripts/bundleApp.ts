@@ -27,6 +27,7 @@ function resolveHermesc(): string {
   return require.resolve(`hermes-compiler/hermesc/${relativePath}`);
 }
 
+/** Uses the Metro and Hermes options of the native release builds, so that the size is the shipped one. */
 function buildBundle(platform: string): BundleSummary {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`);
   const sourceMapPath = `${bundlePath}.map`;
@@ -37,14 +38,17 @@ function buildBundle(platform: string): BundleSummary {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
   ]);
   runProgram(resolveHermesc(), [
     '-O',
     '-w',
     '-emit-binary',
+    '-output-source-map',
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
