@@ -1,5 +1,6 @@
 // Uses no Jest global, so that benchmarks can import it.
 import type { ConnectionMode } from '@unlatch/protocol';
+import assert from 'node:assert';
 import type { AppServices } from '../../src/services/appServices';
 import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import {
@@ -33,8 +34,9 @@ export async function pairByUri(
   pairingUri: string,
   mode: ConnectionMode = 'wifi',
 ): Promise<Device> {
-  const { target } = parseScannedText(pairingUri);
-  const pairingEnd = store.dispatch(pairDevice(target, mode));
+  const scan = parseScannedText(pairingUri);
+  assert(scan.status === 'valid', `pairingUri has the status ${scan.status}`);
+  const pairingEnd = store.dispatch(pairDevice(scan.target, mode));
   await waitUntil(() => store.getState().pairing.step !== 'connecting');
   store.dispatch(confirmPairing());
   await pairingEnd;
@@ -46,11 +48,15 @@ export async function pairByUri(
   if (mode === 'wifi') {
     await waitUntil(() => selectIsOnline(store.getState(), pairing.deviceId));
   }
-  return selectDevice(store.getState(), pairing.deviceId);
+  const device = selectDevice(store.getState(), pairing.deviceId);
+  assert(device, `The store has no device ${pairing.deviceId}`);
+  return device;
 }
 
 /** Resolves the id of the oldest pending request. */
 export async function waitForPendingRequest(store: AppStore): Promise<string> {
   await waitUntil(() => store.getState().sheet.queue.length > 0);
-  return store.getState().sheet.queue[0].requestId;
+  const [entry] = store.getState().sheet.queue;
+  assert(entry, 'sheet.queue is empty');
+  return entry.requestId;
 }
