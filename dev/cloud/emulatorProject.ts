@@ -28,9 +28,10 @@ async function buildFirebaseJson(address: CloudAddress) {
         websocketPort: await findFreePort(host),
       },
       functions: { host, port: address.functionsPort },
-      // The CLI always starts these three. Their default ports would collide with another run.
+      // The CLI always starts these. Their default ports would collide with another run.
       eventarc: await findLoopbackEndpoint(),
       hub: await findLoopbackEndpoint(),
+      logging: await findLoopbackEndpoint(),
       tasks: await findLoopbackEndpoint(),
       ui: { enabled: false },
       // The rules tests use a project of their own.

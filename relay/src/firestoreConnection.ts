@@ -52,6 +52,7 @@ export class FirestoreConnection {
     operation: (firestore: Firestore) => Promise<Result>,
   ): Promise<Result> {
     const { clock, timeouts } = this.timing;
+    const { operationTimeoutMs: timeoutMs, stallTimeoutMs } = timeouts;
     return new Promise((resolve, reject) => {
       const firstInstance = this.getInstance();
       const wasEstablished = firstInstance.isEstablished;
@@ -75,24 +76,21 @@ export class FirestoreConnection {
         removeOperation();
         reject(new Error('Firestore operation was aborted'));
       };
-      const cancelStallTimer = clock.startTimer(timeouts.stallTimeoutMs, () => {
+      const handleStall = () => {
         if (wasEstablished && firstInstance === this.instance) {
           this.reconnect();
         }
-      });
-      const cancelTimeout = clock.startTimer(
-        timeouts.operationTimeoutMs,
-        () => {
-          removeOperation();
-          // Discards the queued write, which the SDK would otherwise deliver late.
-          this.reconnect();
-          reject(
-            new Error(
-              `Firestore operation timed out after ${timeouts.operationTimeoutMs} ms`,
-            ),
-          );
-        },
-      );
+      };
+      const handleTimeout = () => {
+        removeOperation();
+        // Discards the queued write, which the SDK would otherwise deliver late.
+        this.reconnect();
+        reject(
+          new Error(`Firestore operation timed out after ${timeoutMs} ms`),
+        );
+      };
+      const cancelStallTimer = clock.startTimer(stallTimeoutMs, handleStall);
+      const cancelTimeout = clock.startTimer(timeoutMs, handleTimeout);
       const removeOperation = () => {
         cancelStallTimer();
         cancelTimeout();
@@ -147,6 +145,10 @@ export class FirestoreConnection {
     return () => {
       this.tasks.delete(startListener);
       stopListener?.();
+      // An idle connection can die while the app is suspended, which would delay the next subscription.
+      if (this.tasks.size === 0) {
+        this.terminateInstance();
+      }
     };
   }
 

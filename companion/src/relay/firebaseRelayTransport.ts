@@ -183,12 +183,15 @@ export class FirebaseRelayTransport implements RelayTransport {
     }
   }
 
-  /** Retries once. The phone collapses notifications that have the same `reqId`. */
-  private sendPush(reqId: string): void {
-    const sendAttempt = () => this.callFunction('sendUnlockPush', { reqId });
-    sendAttempt()
-      .catch(sendAttempt)
-      .catch(error => this.logError('sendUnlockPush', error));
+  /** Retries a network error once. The phone collapses notifications with the same `reqId`. */
+  private sendPush(reqId: string, isRetry = false): void {
+    this.callFunction('sendUnlockPush', { reqId }).catch(error => {
+      if (!isRetry && getRelayErrorCode(error) === 'unreachable') {
+        this.sendPush(reqId, true);
+      } else {
+        this.logError('sendUnlockPush', error);
+      }
+    });
   }
 
   /** Drops the write without a session; the daemon repeats what matters on `online`. */

@@ -158,12 +158,19 @@ describe('a subscription', () => {
     expect(instances).toHaveLength(1);
   });
 
-  test('opens no connection after unsubscribe', async () => {
+  test('closes the connection on unsubscribe', () => {
+    unsubscribe();
+
+    expect(instances).toEqual([{ isTerminated: true }]);
+  });
+
+  test('sends no probe after unsubscribe', async () => {
     emitSnapshot({ fromCache: true });
+    fetch.mockClear();
 
     unsubscribe();
     await clock.advanceTime(timeouts.keepAliveIntervalMs);
 
-    expect(instances).toEqual([{ isTerminated: true }]);
+    expect(fetch).not.toHaveBeenCalled();
   });
 });

@@ -106,6 +106,18 @@ describe('a sign-in code', () => {
     expect(await attemptCode(code)).toBe('expiredCode');
   });
 
+  test('expires 10 minutes after it is issued', async () => {
+    const requestedAt = Date.now();
+    await requestCode();
+
+    const { expiresAt } = await readDocument(
+      getHashedPath('signInCodes', email),
+    );
+    const issuedAt = expiresAt.toMillis() - 10 * 60_000;
+    expect(issuedAt).toBeGreaterThanOrEqual(requestedAt);
+    expect(issuedAt).toBeLessThanOrEqual(Date.now());
+  });
+
   test('does not work after its expiry', async () => {
     const code = await receiveCode();
     await mergeDocument(getHashedPath('signInCodes', email), {
