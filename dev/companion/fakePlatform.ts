@@ -1,5 +1,6 @@
 import type { OperatingSystem } from '@unlatch/protocol';
 import { EventEmitter } from 'node:events';
+import { userInfo } from 'node:os';
 import path from 'node:path';
 import { duplexPair, type Duplex } from 'node:stream';
 import type {
@@ -56,8 +57,8 @@ export class FakePlatform implements Platform {
     return this.computerName;
   }
 
-  async resolveUser(typedName = DEV_USER): Promise<string> {
-    return typedName;
+  async resolveUser(typedName?: string): Promise<string> {
+    return typedName ?? process.env.SUDO_USER ?? userInfo().username;
   }
 
   normalizeUser(user: string): string {

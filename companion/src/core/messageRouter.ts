@@ -54,7 +54,10 @@ export class MessageRouter {
     }
     const inbound = this.decryptMessage(envelope, connection);
     if (inbound === null) {
-      if (this.sendUnpairNotice(envelope.from, connection)) {
+      if (
+        !connection.isPairing &&
+        this.sendUnpairNotice(envelope.from, connection)
+      ) {
         connection.close();
       }
       return;

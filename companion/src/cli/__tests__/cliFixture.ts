@@ -67,15 +67,19 @@ export function startCli(
   cliArguments,
   { input = '', fileSizeLimit = 'unlimited' } = {},
 ) {
-  const child = spawn('sh', [
-    '-c',
-    `ulimit -f ${fileSizeLimit} && exec "$0" "$@"`,
-    process.execPath,
-    path.join(buildDirectory, 'cli.js'),
-    ...cliArguments,
-    '--state-dir',
-    stateDirectory,
-  ]);
+  const child = spawn(
+    'sh',
+    [
+      '-c',
+      `ulimit -f ${fileSizeLimit} && exec "$0" "$@"`,
+      process.execPath,
+      path.join(buildDirectory, 'cli.js'),
+      ...cliArguments,
+      '--state-dir',
+      stateDirectory,
+    ],
+    { env: { ...process.env, SUDO_USER: 'testuser' } },
+  );
   child.stdin.on('error', () => {}).write(input);
   return new CliProcess(child);
 }

@@ -79,6 +79,14 @@ describe('from the computer', () => {
     expect(computer.store.getState().unpairNotices).toEqual([]);
   });
 
+  test('a duplicate message does not interrupt pairing again', async () => {
+    computer.unpairPhone(phone);
+    const { session } = await computer.exchangeKeys(phone);
+    phone.sendReveal();
+    session.confirmOnComputer();
+    expect((await phone.completePairing()).type).toBe('ack');
+  });
+
   test('after a failed write, the phone is not told', () => {
     computer.store.isWriteFailing = true;
     expect(() => computer.unpairPhone(phone)).toThrow('The disk is full.');
