@@ -10,15 +10,21 @@ const COMBINING_MARK_STACK = /\p{Mn}{4,}/gu;
 /** A long run of spaces pushes the rest of a command out of view. */
 const SPACE_RUN = / {4,}/g;
 
-const SHORT_ESCAPES: Record<string, string> = {
-  '\n': '\\n',
-  '\r': '\\r',
-  '\t': '\\t',
+const CHARACTER_NAMES: Record<string, string> = {
+  '\n': 'LF',
+  '\r': 'CR',
+  '\t': 'TAB',
 };
 
+/** A backslash escape would make a real line break look like the harmless text `\n`. */
 function escapeCharacter(character: string): string {
-  const hexCodePoint = character.codePointAt(0)?.toString(16).toUpperCase();
-  return SHORT_ESCAPES[character] ?? `\\u{${hexCodePoint}}`;
+  const hexCodePoint = character
+    .codePointAt(0)
+    ?.toString(16)
+    .toUpperCase()
+    .padStart(4, '0');
+  const name = CHARACTER_NAMES[character] ?? `U+${hexCodePoint}`;
+  return `‹${name}›`;
 }
 
 /** Makes every character of untrusted `text` visible, so that it cannot hide or reorder a part of itself. */
@@ -28,5 +34,5 @@ export function formatInertText(text: string): string {
     .replace(COMBINING_MARK_STACK, marks =>
       Array.from(marks, escapeCharacter).join(''),
     )
-    .replace(SPACE_RUN, spaces => ` \\s{${spaces.length}} `);
+    .replace(SPACE_RUN, spaces => ` ‹SP×${spaces.length}› `);
 }

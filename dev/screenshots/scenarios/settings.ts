@@ -62,6 +62,11 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
         Promise.reject(new CloudError('unreachable', 'unreachable'));
     },
   },
+  createSettingsScenario(
+    'allDataDeleted',
+    'settings.deleteAll.action',
+    'settings.deleteAll.confirm',
+  ),
   createSettingsScenario('appearance', 'settings.theme.title'),
   createSettingsScenario('language', 'settings.language.title'),
   ...(['ios', 'android'] as const).map((platform): Scenario => ({

@@ -1,21 +1,14 @@
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
+import { IllustrationCanvas } from './IllustrationCanvas';
 
 const ROW_CENTERS = [52, 78, 104];
 
 /** A list behind a clock. */
 export function ActivityIllustration() {
-  const { colors, tints } = useTheme();
+  const { colors } = useTheme();
   return (
-    <Svg
-      width={240}
-      height={160}
-      viewBox="0 0 240 160"
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
-      <Circle cx={120} cy={80} r={78} fill={tints.primary} />
+    <IllustrationCanvas>
       <Rect
         x={36}
         y={30}
@@ -50,6 +43,6 @@ export function ActivityIllustration() {
         strokeWidth={5}
       />
       <Path d="M180 101v16l11 7" stroke={colors.onAccent} strokeWidth={5} />
-    </Svg>
+    </IllustrationCanvas>
   );
 }

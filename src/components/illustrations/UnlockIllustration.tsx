@@ -1,28 +1,12 @@
-import { useWindowDimensions } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
-
-const ASPECT_RATIO = 240 / 160;
-const MAX_HEIGHT = 160;
-const WINDOW_HEIGHT_RATIO = 0.18;
+import { IllustrationCanvas } from './IllustrationCanvas';
 
 /** A phone with a check mark in front of an unlocked laptop. */
 export function UnlockIllustration() {
-  const { colors, tints } = useTheme();
-  const height = Math.min(
-    MAX_HEIGHT,
-    useWindowDimensions().height * WINDOW_HEIGHT_RATIO,
-  );
+  const { colors } = useTheme();
   return (
-    <Svg
-      width={height * ASPECT_RATIO}
-      height={height}
-      viewBox="0 0 240 160"
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
-      <Circle cx={120} cy={80} r={78} fill={tints.primary} />
+    <IllustrationCanvas>
       <Rect
         x={27}
         y={34}
@@ -58,6 +42,6 @@ export function UnlockIllustration() {
         strokeWidth={3}
       />
       <Path d="m182 103 9 9 16-19" stroke={colors.onAccent} strokeWidth={5} />
-    </Svg>
+    </IllustrationCanvas>
   );
 }

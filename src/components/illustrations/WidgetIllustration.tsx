@@ -1,19 +1,12 @@
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
+import { IllustrationCanvas } from './IllustrationCanvas';
 
 /** An unlock widget in front of a wake widget. */
 export function WidgetIllustration() {
-  const { colors, tints } = useTheme();
+  const { colors } = useTheme();
   return (
-    <Svg
-      width={180}
-      height={120}
-      viewBox="0 0 240 160"
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
-      <Circle cx={120} cy={80} r={78} fill={tints.primary} />
+    <IllustrationCanvas>
       <Rect
         x={122}
         y={54}
@@ -53,6 +46,6 @@ export function WidgetIllustration() {
         fill={colors.onAccent}
       />
       <Circle cx={83} cy={81.5} r={4} fill={colors.accent} />
-    </Svg>
+    </IllustrationCanvas>
   );
 }

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, type Theme } from '../../constants/theme';
+import { RADIUS, type Theme } from '../../constants/theme';
 import type { Paywall } from '../../hooks/usePaywall';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { getYearlySavingsPercent } from '../../utils/planSavings';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { layoutStyles } from '../layoutStyles';
-import { Spinner } from '../Spinner';
 import { PlanOption } from './PlanOption';
 import { PurchaseTerms } from './PurchaseTerms';
 
@@ -18,12 +16,17 @@ export function PlanPicker({ paywall }: { paywall: Paywall }) {
 
   if (operation === 'load') {
     return (
-      <View style={styles.placeholder}>
-        <Spinner />
-        <AppText variant="detail" color="muted" isCentered>
-          {t('paywall.loading')}
-        </AppText>
-      </View>
+      <>
+        <View style={styles.planSkeleton} />
+        <View style={styles.planSkeleton} />
+        <Button
+          label={t('paywall.loading')}
+          variant="secondary"
+          isBusy
+          onPress={paywall.reloadPlans}
+        />
+        <View style={styles.termsSpacer} />
+      </>
     );
   }
   if (!selectedPlan) {
@@ -68,12 +71,11 @@ export function PlanPicker({ paywall }: { paywall: Paywall }) {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    // As high as the loaded content, so that the screen does not move when the plans arrive.
-    placeholder: {
-      height: 271,
-      justifyContent: 'center',
-      gap: SPACING.gap,
+    // The heights match the loaded content, so that the screen does not move when the plans arrive.
+    planSkeleton: {
+      height: 63,
       borderRadius: RADIUS.card,
       backgroundColor: colors.surface,
     },
+    termsSpacer: { height: 53 },
   });

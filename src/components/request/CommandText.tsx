@@ -9,6 +9,8 @@ import { IconLabel } from '../IconLabel';
 import { TextButton } from '../TextButton';
 
 const COLLAPSED_LENGTH = 160;
+/** The companion cuts one code unit earlier if the limit splits a surrogate pair. */
+const MIN_TRUNCATED_LENGTH = MAX_COMMAND_LENGTH - 1;
 
 /** Shows an untrusted command, and marks each part that is not on screen. */
 export function CommandText({ command }: { command: string }) {
@@ -35,7 +37,7 @@ export function CommandText({ command }: { command: string }) {
           />
         </View>
       )}
-      {command.length >= MAX_COMMAND_LENGTH && (
+      {command.length >= MIN_TRUNCATED_LENGTH && (
         <IconLabel icon="alert-outline" tone="warning">
           {t('request.commandTruncated')}
         </IconLabel>

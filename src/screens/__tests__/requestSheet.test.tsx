@@ -67,7 +67,7 @@ describe('a pending request', () => {
     'escapes hidden characters in %s',
     async field => {
       await renderRequest({}, { [field]: 'a\u202eb' });
-      expect(screen.getByText('a\\u{202E}b')).toBeOnTheScreen();
+      expect(screen.getByText('a‹U+202E›b')).toBeOnTheScreen();
     },
   );
 
