@@ -21,16 +21,8 @@ $(OBJECT_DIRECTORY)/%.o: %.cpp | check-headers
 	@mkdir -p $(@D)
 	$(CXX) $(CXXFLAGS) -MMD -MP -c -o $@ $<
 
-.PHONY: check-headers format format-check
+.PHONY: check-headers
 check-headers:
 	@test -f "$(MINGW_HEADERS_DIRECTORY)/credentialprovider.h" || { echo "MINGW_HEADERS_DIRECTORY must be a directory with credentialprovider.h, but is '$(MINGW_HEADERS_DIRECTORY)'" >&2; exit 1; }
-
-CLANG_FORMAT := clang-format --style=file:$(REPOSITORY_DIRECTORY)/companion/windows/.clang-format
-
-format:
-	$(CLANG_FORMAT) -i */*.cpp */*.h
-
-format-check:
-	$(CLANG_FORMAT) --dry-run --Werror */*.cpp */*.h
 
 -include $(wildcard $(OBJECT_DIRECTORY)/*/*.d)

@@ -78,8 +78,8 @@ SecretText ReadPassword() {
 DWORD AttemptLogon(const std::wstring& domain, const std::wstring& name, SecretText password) {
   password.push_back(L'\0');
   HANDLE token = nullptr;
-  // The sign-in screen's logon type, which also accepts cached domain
-  // credentials while the domain controller is unreachable.
+  // The sign-in screen's logon type, which also accepts cached domain credentials while the domain
+  // controller is unreachable.
   if (!LogonUserW(name.c_str(), domain.c_str(), password.data(), LOGON32_LOGON_INTERACTIVE,
                   LOGON32_PROVIDER_DEFAULT, &token)) {
     return GetLastError();

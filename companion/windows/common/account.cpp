@@ -51,8 +51,8 @@ Account GetAccount(Sid sid) {
   return {FormatSid(sid), std::wstring(domain) + L'\\' + name};
 }
 
-// LookupAccountNameW would also match an unqualified name against the
-// computer's own name and against domain accounts.
+// LookupAccountNameW would also match an unqualified name against the computer's own name and
+// against domain accounts.
 std::wstring QualifyName(const std::wstring& name) {
   if (name.find_first_of(L"\\@") != std::wstring::npos) {
     return name;

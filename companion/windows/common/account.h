@@ -10,8 +10,7 @@ namespace unlatch {
 
 struct Account {
   std::wstring sid;
-  // "DOMAIN\name" as Windows spells it. The domain of a local account is the
-  // computer's name.
+  // "DOMAIN\name" as Windows spells it. The domain of a local account is the computer's name.
   std::wstring qualified_name;
 
   bool operator==(const Account&) const = default;
@@ -24,8 +23,8 @@ std::wstring GetProcessSid(HANDLE process);
 
 Account GetCurrentAccount();
 
-// `name` is "name" for a local account, "DOMAIN\name", or a user principal
-// name. Returns nullopt unless it resolves to a user.
+// `name` is "name" for a local account, "DOMAIN\name", or a user principal name. Returns nullopt
+// unless it resolves to a user.
 std::optional<Account> FindAccount(const std::wstring& name);
 
 }  // namespace unlatch

@@ -1,5 +1,4 @@
-// Frames of a 4-byte big-endian length and a payload, as in
-// protocol/src/framing.ts.
+// Frames of a 4-byte big-endian length and a payload, as in protocol/src/framing.ts.
 #pragma once
 
 #include <cstdint>

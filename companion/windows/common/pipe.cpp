@@ -7,8 +7,8 @@ void Pipe::WaitForClient(HANDLE cancel_signal) {
     RunOperation("ConnectNamedPipe", INFINITE, cancel_signal,
                  [&](OVERLAPPED* overlapped) { return ConnectNamedPipe(GetHandle(), overlapped); });
   } catch (const std::system_error& error) {
-    // Both codes mean that a client connected before the call. With
-    // ERROR_NO_DATA it has also disconnected, which a read will report.
+    // Both codes mean that a client connected before the call. With ERROR_NO_DATA it has also
+    // disconnected, which a read will report.
     const DWORD error_code = error.code().value();
     if (error_code != ERROR_PIPE_CONNECTED && error_code != ERROR_NO_DATA) {
       throw;

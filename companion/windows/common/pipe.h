@@ -8,14 +8,14 @@
 
 namespace unlatch {
 
-// Only administrators and SYSTEM can create a pipe under this prefix, so no
-// other process can take the name while the service is stopped.
-// companion/src/platform/windows/pipeClient.ts has the same name.
+// Only administrators and SYSTEM can create a pipe under this prefix, so no other process can take
+// the name while the service is stopped. companion/src/platform/windows/pipeClient.ts has the same
+// name.
 inline constexpr wchar_t kPipeName[] = LR"(\\.\pipe\ProtectedPrefix\Administrators\Unlatch)";
 
-// One end of a named pipe. Each operation blocks, and throws std::system_error
-// on a disconnect, after `timeout_ms`, or once `cancel_signal` is signaled. One
-// thread may read while another writes.
+// One end of a named pipe. Each operation blocks, and throws std::system_error on a disconnect,
+// after `timeout_ms`, or once `cancel_signal` is signaled. One thread may read while another
+// writes.
 class Pipe {
  public:
   // `handle` must have been opened with FILE_FLAG_OVERLAPPED.

@@ -1,5 +1,5 @@
-// Buffers that are zeroed when they are freed. They are vectors because a
-// string keeps short contents inline, where its allocator cannot wipe them.
+// Buffers that are zeroed when they are freed. They are vectors because a string keeps short
+// contents inline, where its allocator cannot wipe them.
 #pragma once
 
 #include <windows.h>

@@ -29,8 +29,8 @@ using UniqueHandle = std::unique_ptr<void, Deleter<CloseHandle>>;
 template <typename T>
 using LocalPointer = std::unique_ptr<T, Deleter<LocalFree>>;
 
-// Takes ownership of the result of `operation`, or throws if it is either of
-// Win32's two failure values.
+// Takes ownership of the result of `operation`, or throws if it is either of Win32's two failure
+// values.
 inline UniqueHandle AdoptHandle(HANDLE handle, const char* operation) {
   CheckSuccess(handle != nullptr && handle != INVALID_HANDLE_VALUE, operation);
   return UniqueHandle(handle);

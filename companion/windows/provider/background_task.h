@@ -1,6 +1,6 @@
-// The provider's only concurrency. The host's thread, a single-threaded
-// apartment, owns all state and makes every call to the host. Work that can
-// block runs on a worker thread and posts its results to the host's thread.
+// The provider's only concurrency. The host's thread, a single-threaded apartment, owns all state
+// and makes every call to the host. Work that can block runs on a worker thread and posts its
+// results to the host's thread.
 #pragma once
 
 #include <deque>

@@ -69,8 +69,8 @@ inline void CheckResult(HRESULT result, const char* operation) {
   }
 }
 
-// Runs the body of a COM method. An exception that reached the host would end
-// the sign-in screen, and the password tile with it.
+// Runs the body of a COM method. An exception that reached the host would end the sign-in screen,
+// and the password tile with it.
 template <typename Body>
 HRESULT CatchExceptions(const Body& body) noexcept {
   try {

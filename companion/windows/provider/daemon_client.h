@@ -1,5 +1,5 @@
-// The daemon's operations that the provider uses. Each function blocks and
-// throws as DaemonConnection does.
+// The daemon's operations that the provider uses. Each function blocks and throws as
+// DaemonConnection does.
 #pragma once
 
 #include <functional>
@@ -21,13 +21,12 @@ using TextListener = std::function<void(const std::wstring&)>;
 
 std::vector<std::wstring> ListPairedUsers(HANDLE cancel_signal);
 
-// Raises a request and waits for its result. `on_pending` receives the message
-// to display in the meantime.
+// Raises a request and waits for its result. `on_pending` receives the message to display in the
+// meantime.
 UnlockResult RequestUnlock(const std::wstring& user, std::string_view kind,
                            const TextListener& on_pending, HANDLE cancel_signal);
 
-// Reports the computer as locked, and passes the user of each Unlock now to
-// `on_unlock_now`.
+// Reports the computer as locked, and passes the user of each Unlock now to `on_unlock_now`.
 [[noreturn]] void WatchUnlockNow(const TextListener& on_unlock_now, HANDLE cancel_signal);
 
 // Disables the stored password of `user` until the owner replaces it.

@@ -25,9 +25,9 @@ Pipe ConnectToService() {
   }
 }
 
-// LogonUI and the elevation prompt run as SYSTEM, so there the server must be
-// SYSTEM. In an application's credential dialog the real service fails this
-// check, and the provider shows no tile.
+// LogonUI and the elevation prompt run as SYSTEM, so there the server must be SYSTEM. In an
+// application's credential dialog the real service fails this check, and the provider shows no
+// tile.
 void VerifyServerAccount(const Pipe& pipe) {
   ULONG process_id = 0;
   CheckSuccess(GetNamedPipeServerProcessId(pipe.GetHandle(), &process_id),

@@ -26,8 +26,8 @@ class DaemonResponse {
   SecretBytes payload_;
 };
 
-// Every method blocks, and throws on a failure or once `cancel_signal` is
-// signaled. Destroying the connection cancels its operation in the daemon.
+// Every method blocks, and throws on a failure or once `cancel_signal` is signaled. Destroying the
+// connection cancels its operation in the daemon.
 class DaemonConnection {
  public:
   // For a response that the daemon sends without waiting for a phone.

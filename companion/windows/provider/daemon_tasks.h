@@ -1,5 +1,5 @@
-// The daemon's operations as background tasks. Listeners run on the host's
-// thread, and never after the task is destroyed.
+// The daemon's operations as background tasks. Listeners run on the host's thread, and never after
+// the task is destroyed.
 #pragma once
 
 #include "provider/background_task.h"

@@ -1,5 +1,5 @@
-// Defines the GUIDs and property keys that mingw-w64's libraries lack. Headers
-// that follow <initguid.h> define them instead of declaring them.
+// Defines the GUIDs and property keys that mingw-w64's libraries lack. Headers that follow
+// <initguid.h> define them instead of declaring them.
 
 #include <windows.h>
 

@@ -6,8 +6,8 @@
 
 namespace unlatch {
 
-// The sign-in screen or elevation prompt that hosts a provider. The provider
-// shares it with its tiles, which the host may release later than the provider.
+// The sign-in screen or elevation prompt that hosts a provider. The provider shares it with its
+// tiles, which the host may release later than the provider.
 struct HostContext {
   CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario = CPUS_INVALID;
   ULONGLONG creation_time_ms = GetTickCount64();

@@ -4,8 +4,8 @@
 
 namespace unlatch {
 
-// Returns this DLL and keeps it loaded until the process exits, because a
-// detached thread can outlive the last COM object.
+// Returns this DLL and keeps it loaded until the process exits, because a detached thread can
+// outlive the last COM object.
 inline HMODULE GetPinnedModule() {
   HMODULE module = nullptr;
   CheckSuccess(

@@ -10,8 +10,7 @@ namespace unlatch {
 namespace {
 
 bool IsScenarioSupported(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario, DWORD flags) {
-  // These ask for a plaintext password, for the caller's own credential and for
-  // a 32-bit buffer.
+  // These ask for a plaintext password, for the caller's own credential and for a 32-bit buffer.
   constexpr DWORD kUnsupportedFlags =
       CREDUIWIN_GENERIC | CREDUIWIN_IN_CRED_ONLY | CREDUIWIN_PACK_32_WOW;
   if (scenario == CPUS_CREDUI) {
@@ -33,8 +32,8 @@ HRESULT Provider::SetUsageScenario(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario, 
 }
 
 HRESULT Provider::SetSerialization(const CREDENTIAL_PROVIDER_CREDENTIAL_SERIALIZATION* input) {
-  // S_FALSE keeps the provider enabled under CREDUIWIN_AUTHPACKAGE_ONLY without
-  // accepting the input credential.
+  // S_FALSE keeps the provider enabled under CREDUIWIN_AUTHPACKAGE_ONLY without accepting the input
+  // credential.
   bool is_package_supported = false;
   CatchExceptions(
       [&] { is_package_supported = input->ulAuthenticationPackage == GetNegotiatePackageId(); });

@@ -6,8 +6,8 @@
 
 namespace unlatch {
 
-// Adds a tile for each paired user. It is not a filter, so it cannot hide the
-// tiles of other providers.
+// Adds a tile for each paired user. It is not a filter, so it cannot hide the tiles of other
+// providers.
 class Provider final : public ComObject<ICredentialProvider, ICredentialProviderSetUserArray> {
  public:
   STDMETHODIMP SetUsageScenario(CREDENTIAL_PROVIDER_USAGE_SCENARIO scenario, DWORD flags) override;

@@ -12,8 +12,8 @@
 namespace unlatch {
 namespace {
 
-// CRED_PACK_PROTECTED_CREDENTIALS and CRED_PACK_ID_PROVIDER_CREDENTIALS, which
-// mingw-w64's <wincred.h> lacks.
+// CRED_PACK_PROTECTED_CREDENTIALS and CRED_PACK_ID_PROVIDER_CREDENTIALS, which mingw-w64's
+// <wincred.h> lacks.
 constexpr DWORD kPackProtectedFlag = 0x1;
 constexpr DWORD kPackOnlineIdentityFlag = 0x8;
 

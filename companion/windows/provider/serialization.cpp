@@ -10,8 +10,8 @@
 namespace unlatch {
 namespace {
 
-// Appends `text` to `buffer`. The buffer crosses process boundaries, so the
-// result's `Buffer` is an offset from its start and not an address.
+// Appends `text` to `buffer`. The buffer crosses process boundaries, so the result's `Buffer` is an
+// offset from its start and not an address.
 UNICODE_STRING AppendString(SecretBytes& buffer, std::wstring_view text) {
   const size_t offset = buffer.size();
   const auto size = static_cast<USHORT>(text.size() * sizeof(wchar_t));
@@ -19,8 +19,8 @@ UNICODE_STRING AppendString(SecretBytes& buffer, std::wstring_view text) {
   return {.Length = size, .MaximumLength = size, .Buffer = reinterpret_cast<wchar_t*>(offset)};
 }
 
-// Returns a KERB_INTERACTIVE_UNLOCK_LOGON followed by its three strings. Its
-// `LogonId` is zero; Winlogon sets it.
+// Returns a KERB_INTERACTIVE_UNLOCK_LOGON followed by its three strings. Its `LogonId` is zero;
+// Winlogon sets it.
 SecretBytes PackInteractiveLogon(KERB_LOGON_SUBMIT_TYPE message_type,
                                  std::wstring_view qualified_name, const SecretText& password) {
   const size_t separator_index = qualified_name.find(L'\\');

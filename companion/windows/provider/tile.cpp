@@ -10,8 +10,7 @@
 namespace unlatch {
 namespace {
 
-// STATUS_WRONG_PASSWORD and STATUS_LOGON_FAILURE; <ntstatus.h> conflicts with
-// <windows.h>.
+// STATUS_WRONG_PASSWORD and STATUS_LOGON_FAILURE; <ntstatus.h> conflicts with <windows.h>.
 constexpr auto kWrongPasswordStatus = static_cast<NTSTATUS>(0xC000006A);
 constexpr auto kLogonFailureStatus = static_cast<NTSTATUS>(0xC000006D);
 
@@ -22,9 +21,8 @@ constexpr wchar_t kRejectedPasswordText[] =
     L"Windows did not accept the password that Unlatch has stored. Sign in "
     L"with your password, then run \"unlatch set-password\" as administrator.";
 
-// LogonUI selects the last used tile by itself when the screen locks, which
-// must not notify the phone. A selection therefore needs recent input, other
-// than the input that locked the screen.
+// LogonUI can select the last used tile by itself when the screen locks, which must not notify the
+// phone. A selection therefore needs recent input, other than the input that locked the screen.
 ULONGLONG GetEarliestInputTimeMs(const HostContext& host) {
   return std::max(host.creation_time_ms + kInputWindowMs, GetTickCount64() - kInputWindowMs);
 }
@@ -48,7 +46,7 @@ HRESULT Tile::UnAdvise() {
 
 HRESULT Tile::SetSelected(BOOL* should_sign_in) {
   *should_sign_in = flow_.GetState() == UnlockFlow::State::kApproved;
-  // The host repeats this call after an enumeration or a failed sign-in.
+  // The host may repeat this call after an enumeration or a failed sign-in.
   const bool was_selected = std::exchange(is_selected_, true);
   if (was_selected) {
     return S_OK;

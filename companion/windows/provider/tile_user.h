@@ -1,5 +1,4 @@
-// Decides which paired users get a tile, and under which of Windows' user
-// tiles.
+// Decides which paired users get a tile, and under which of Windows' user tiles.
 #pragma once
 
 #include <credentialprovider.h>
@@ -49,8 +48,8 @@ struct TileUser {
 
 DisplayedUsers ReadDisplayedUsers(ICredentialProviderUserArray& users);
 
-// Omits a paired user whom the host neither displays nor accepts as "Other
-// user", such as a standard user at an elevation prompt.
+// Omits a paired user whom the host neither displays nor accepts as "Other user", such as a
+// standard user at an elevation prompt.
 std::vector<TileUser> SelectTileUsers(const std::vector<PairedUser>& paired_users,
                                       const DisplayedUsers& displayed_users);
 

@@ -6,8 +6,8 @@
 
 namespace unlatch {
 
-// The state of one tile, from selection to an approved password. It is used
-// only on the host's thread, and no method blocks.
+// The state of one tile, from selection to an approved password. It is used only on the host's
+// thread, and no method blocks.
 class UnlockFlow {
  public:
   enum class State { kIdle, kWaitingForInput, kPending, kApproved };
@@ -24,8 +24,8 @@ class UnlockFlow {
   // Calls StartRequest as soon as HasInputSince(`earliest_time_ms`).
   void StartRequestAfterInput(ULONGLONG earliest_time_ms);
 
-  // Has no effect on an approved password: the host may deselect the tile while
-  // it enumerates the tiles again to sign in.
+  // Has no effect on an approved password: the host may deselect the tile while it enumerates the
+  // tiles again to sign in.
   void CancelRequest();
 
   // Requires kApproved, and leaves no copy of the password.

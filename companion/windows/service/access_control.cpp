@@ -10,8 +10,8 @@
 namespace unlatch {
 namespace {
 
-// "D:P" is a DACL that inherits nothing. SY is SYSTEM and BA is the
-// Administrators group, which grants access only to an elevated token.
+// "D:P" is a DACL that inherits nothing. SY is SYSTEM and BA is the Administrators group, which
+// grants access only to an elevated token.
 constexpr wchar_t kPipeSddl[] = L"D:P(A;;GA;;;SY)(A;;GRGW;;;BA)";
 constexpr wchar_t kStateDirectorySddl[] = L"D:P(A;OICI;FA;;;SY)(A;OICI;FA;;;BA)";
 

@@ -50,7 +50,9 @@ DaemonProcess::DaemonProcess(const DaemonOptions& options) : job_(CreateKillOnCl
 
   // An absolute path, because a search of PATH could run a user's program.
   const std::filesystem::path node_path = options.install_directory / L"node.exe";
-  std::wstring command_line = L"node.exe unlatch.js daemon " + options.arguments;
+  // Without the flag, V8's young generation grows and does not shrink while the daemon is idle.
+  std::wstring command_line =
+      L"node.exe --max-semi-space-size=1 unlatch.js daemon " + options.arguments;
   PROCESS_INFORMATION process = {};
   CheckSuccess(CreateProcessW(node_path.c_str(), command_line.data(), nullptr, nullptr,
                               /*bInheritHandles=*/TRUE, CREATE_SUSPENDED | DETACHED_PROCESS,
@@ -90,8 +92,8 @@ void DaemonProcess::WriteInput(std::string_view bytes) {
 }
 
 void DaemonProcess::StopProcess(DWORD timeout_ms) {
-  // A write to a hung daemon holds `input_mutex_` until TerminateJob, so this
-  // thread must not wait for the mutex.
+  // A write to a hung daemon holds `input_mutex_` until TerminateJob, so this thread must not wait
+  // for the mutex.
   const std::jthread closing_thread([this] {
     const std::lock_guard lock(input_mutex_);
     input_.reset();

@@ -19,8 +19,8 @@ struct DaemonOptions {
   HANDLE error_output;
 };
 
-// One run of the daemon. It belongs to a job object that ends it and its
-// children when this object is destroyed or the service crashes.
+// One run of the daemon. It belongs to a job object that ends it and its children when this object
+// is destroyed or the service crashes.
 class DaemonProcess {
  public:
   explicit DaemonProcess(const DaemonOptions& options);
@@ -33,8 +33,8 @@ class DaemonProcess {
   SecretBytes ReadOutput(size_t max_size);
   void WriteInput(std::string_view bytes);
 
-  // Closes standard input, which asks the daemon to shut down, and calls
-  // TerminateJob after it exits or after `timeout_ms`.
+  // Closes standard input, which asks the daemon to shut down, and calls TerminateJob after it
+  // exits or after `timeout_ms`.
   void StopProcess(DWORD timeout_ms);
   void TerminateJob();
 

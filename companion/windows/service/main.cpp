@@ -1,6 +1,6 @@
-// unlatch-service.exe: runs the daemon as a Windows service and owns its named
-// pipe, because Node implements neither the service control protocol nor pipe
-// access control. Its arguments are passed on to "unlatch daemon".
+// unlatch-service.exe: runs the daemon as a Windows service and owns its named pipe, because Node
+// implements neither the service control protocol nor pipe access control. Its arguments are passed
+// on to "unlatch daemon".
 
 #include <windows.h>
 
@@ -62,8 +62,8 @@ std::filesystem::path GetInstallDirectory() {
   return std::filesystem::path(executable_path).parent_path();
 }
 
-// The daemon's mDNS library runs system programs by name, and the machine's
-// PATH can contain directories that users may write to.
+// The daemon's mDNS library runs system programs by name, and the machine's PATH can contain
+// directories that users may write to.
 void RestrictSearchPath() {
   wchar_t system_directory[MAX_PATH];
   CheckSuccess(GetSystemDirectoryW(system_directory, MAX_PATH) > 0, "GetSystemDirectoryW");
@@ -73,8 +73,8 @@ void RestrictSearchPath() {
 void RunService() {
   RestrictSearchPath();
   const std::filesystem::path install_directory = GetInstallDirectory();
-  // Not under ProgramData, where any user could create the directory first,
-  // remain its owner and put a state file in it.
+  // Not under ProgramData, where any user could create the directory first, remain its owner and
+  // put a state file in it.
   const std::filesystem::path state_directory = install_directory / L"state";
   PrepareStateDirectory(state_directory);
   PipeListener listener;

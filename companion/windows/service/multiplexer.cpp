@@ -60,8 +60,8 @@ void Multiplexer::ServeClient(uint32_t connection_id) {
   try {
     ForwardClientBytes(connection_id, *FindClient(connection_id));
   } catch (const std::exception&) {
-    // Every connection ends with a failed or cancelled read. Closing the
-    // handle, unlike DisconnectNamedPipe, keeps unread responses readable.
+    // Every connection ends with a failed or cancelled read. Closing the handle, unlike
+    // DisconnectNamedPipe, keeps unread responses readable.
     RemoveClient(connection_id);
     SendToDaemon({FrameType::kClose, connection_id});
   }

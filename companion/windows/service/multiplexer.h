@@ -12,8 +12,8 @@
 
 namespace unlatch {
 
-// Carries every pipe client over the standard streams of one daemon process,
-// without interpreting the clients' bytes.
+// Carries every pipe client over the standard streams of one daemon process, without interpreting
+// the clients' bytes.
 class Multiplexer {
  public:
   explicit Multiplexer(DaemonProcess& daemon) : daemon_(daemon) {}

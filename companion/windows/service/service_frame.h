@@ -1,6 +1,6 @@
-// The frames on the daemon's standard input and output. A payload is one byte
-// of FrameType, a big-endian 32-bit connection id, and data.
-// companion/src/platform/windows/serviceFrames.ts is the daemon's side.
+// The frames on the daemon's standard input and output. A payload is one byte of FrameType, a
+// big-endian 32-bit connection id, and data. companion/src/platform/windows/serviceFrames.ts is the
+// daemon's side.
 #pragma once
 
 #include <cstdint>

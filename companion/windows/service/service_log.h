@@ -7,8 +7,8 @@
 
 namespace unlatch {
 
-// The daemon's standard error and the service's own errors since the service
-// started. It explains a daemon that fails before it opens its own log.
+// The daemon's standard error and the service's own errors since the service started. It explains a
+// daemon that fails before it opens its own log.
 class ServiceLog {
  public:
   explicit ServiceLog(const std::filesystem::path& path) {

@@ -13,8 +13,8 @@ constexpr DWORD kExitTimeoutMs = 5000;
 constexpr DWORD kMinRestartDelayMs = 1000;
 constexpr DWORD kMaxRestartDelayMs = 60000;
 
-// Repeats `run_step` on a new thread until it throws, as every step does when
-// the daemon exits. Any other failure ends the daemon, so that it is restarted.
+// Repeats `run_step` on a new thread until it throws, as every step does when the daemon exits. Any
+// other failure ends the daemon, so that it is restarted.
 std::jthread StartLoop(DaemonProcess& daemon, const ServiceLog& log,
                        std::function<void()> run_step) {
   return std::jthread([&daemon, &log, run_step] {
