@@ -1,7 +1,14 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
+import iconGlyphs from '../constants/iconGlyphs.json';
 import type { IconName } from '../constants/icons';
 import type { ForegroundColor } from '../constants/theme';
 import { useTheme } from '../contexts/ThemeContext';
+
+// @react-native-vector-icons/material-design-icons adds the font to the native projects.
+const MaterialDesignIcons = createIconSet(iconGlyphs, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
 
 interface IconProps {
   name: IconName;

@@ -1,12 +1,16 @@
-import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type {
   ConnectionMode,
   OperatingSystem,
   RequestKind,
 } from '@unlatch/protocol';
 import type { BiometricSensor } from '../services/keychainService';
+import type iconGlyphs from './iconGlyphs.json';
 
-export type IconName = MaterialDesignIconsIconName;
+/**
+ * The Material Design icons in use. The package's full glyph map would be bundled and evaluated
+ * at launch. To add an icon, copy its entry from that map to iconGlyphs.json.
+ */
+export type IconName = keyof typeof iconGlyphs;
 
 export const OS_ICONS: Record<OperatingSystem, IconName> = {
   windows: 'microsoft-windows',
