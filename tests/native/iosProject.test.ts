@@ -163,3 +163,17 @@ test('debug builds load the phone development entry point', () => {
   );
   expect(findFiles(`${entryPath}.*`)).toEqual(['dev/phone/index.tsx']);
 });
+
+test('only debug builds embed the phone development entry point', () => {
+  const [debugSettings, releaseSettings] = getBuildSettings('Unlatch');
+  expect(debugSettings.ENTRY_FILE).toBe('dev/phone/index.tsx');
+  expect(releaseSettings.ENTRY_FILE).toBeUndefined();
+});
+
+test('the pods have the deployment target of the project', () => {
+  expect(
+    findCaptures(readText('ios/Podfile'), /^deployment_target = '(.+)'/gm),
+  ).toEqual(
+    findCaptures(PROJECT_SOURCE, /IPHONEOS_DEPLOYMENT_TARGET = (.+);/g),
+  );
+});
