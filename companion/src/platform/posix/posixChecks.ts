@@ -1,12 +1,17 @@
 import { existsSync, statSync } from 'node:fs';
 import type { DoctorCheck } from '../platform';
+import { runProgram } from '../subprocess';
+import {
+  GROUP_AND_OTHER_ACCESS,
+  GROUP_AND_OTHER_WRITE,
+  hasAnyModeBit,
+} from './fileMode';
 import {
   HOTKEY_HELPER_PATH,
   INSTALL_DIRECTORY,
   PAM_MODULE_PATH,
   PASSWORD_HELPER_PATH,
 } from './posixPaths';
-import { runProgram } from '../subprocess';
 
 const PASSWORD_SERVICE_PATH = '/etc/pam.d/unlatch';
 const NATIVE_PROGRAM_PATHS = [
@@ -14,8 +19,6 @@ const NATIVE_PROGRAM_PATHS = [
   PASSWORD_HELPER_PATH,
   HOTKEY_HELPER_PATH,
 ];
-const GROUP_AND_OTHER_ACCESS = 0o077;
-const GROUP_AND_OTHER_WRITE = 0o022;
 
 type Problem = Omit<Extract<DoctorCheck, { fix: string }>, 'name'>;
 
@@ -46,8 +49,7 @@ function isOpenToOtherUsers(path: string, modeMask: number): boolean {
     return false;
   }
   const { uid, mode } = statSync(path);
-  // eslint-disable-next-line no-bitwise
-  return uid !== 0 || (mode & modeMask) !== 0;
+  return uid !== 0 || hasAnyModeBit(mode, modeMask);
 }
 
 function checkInstalledFiles(guidePath: string): DoctorCheck {

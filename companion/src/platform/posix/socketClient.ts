@@ -3,9 +3,10 @@ import { connect, type Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import { CompanionError, getSystemErrorCode } from '../../companionError';
 import { getSystemSocketPath, getUserSocketPath } from './posixPaths';
+import { prepareSocketAddress } from './socketAddress';
 
 export async function connectToSocket(socketPath: string): Promise<Socket> {
-  const socket = connect(socketPath);
+  const socket = connect(prepareSocketAddress(socketPath));
   await once(socket, 'connect');
   return socket;
 }

@@ -13,13 +13,12 @@ import {
   getSystemSocketPath,
   getUserSocketPath,
 } from './posixPaths';
+import { prepareSocketAddress } from './socketAddress';
 import { connectToSocket } from './socketClient';
 
 const SOCKET_DIRECTORY_MODE = 0o755;
 const OWNER_ONLY_UMASK = 0o177;
 const UNCHANGED_GID = -1;
-/** The size of `sun_path` on macOS, less the terminator. Node truncates a longer path silently. */
-const MAX_SOCKET_PATH_BYTES = 103;
 
 async function isSocketServed(socketPath: string): Promise<boolean> {
   try {
@@ -35,18 +34,13 @@ async function listenOnSocket(
   caller: LocalCaller,
   { logger, onClient }: LocalListenerOptions,
 ): Promise<Server> {
-  if (Buffer.byteLength(socketPath) > MAX_SOCKET_PATH_BYTES) {
-    throw new CompanionError(
-      'invalidInput',
-      `The path ${socketPath} is longer than ${MAX_SOCKET_PATH_BYTES} bytes. Pass a shorter --state-dir.`,
-    );
-  }
   await rm(socketPath, { force: true });
   const server = createServer(socket => onClient(socket, caller));
+  const address = prepareSocketAddress(socketPath);
 
   // `listen` binds synchronously, so the socket has mode 0600 from its creation.
   const previousUmask = process.umask(OWNER_ONLY_UMASK);
-  server.listen(socketPath);
+  server.listen(address);
   process.umask(previousUmask);
 
   await once(server, 'listening');
