@@ -2,6 +2,7 @@ import { unlockNow } from '../../../src/store/thunks/unlockNowThunks';
 import { USER } from '../support/installation';
 import { startDisplay } from '../support/lockers';
 import { startPairedComputer } from '../support/pairedComputer';
+import { startSudo } from '../support/prompts';
 import { releaseResources } from '../support/resources';
 
 const LOCKED_HINT_COMMAND = `loginctl show-session --property=LockedHint --value $(loginctl show-user ${USER} --property=Sessions --value)`;
@@ -54,4 +55,18 @@ describe('Unlock now', () => {
 
     expect(phone.requestStates).toEqual([]);
   });
+});
+
+test('a suspend cancels the pending request', async () => {
+  // logind then writes the sleep state to a regular file, so the host keeps running.
+  await computer.runScript(
+    'mount -t tmpfs tmpfs /sys/power && echo mem > /sys/power/state',
+  );
+  await startSudo(computer);
+  const request = await phone.waitForRequest();
+  await computer.waitForScript("journalctl --grep='became a monitor'");
+
+  await computer.runScript('systemctl suspend');
+
+  expect(await phone.waitForFinalState(request)).toBe('cancelled');
 });

@@ -3,6 +3,7 @@ import {
   NEW_PASSWORD,
   USER,
 } from '../support/installation';
+import { lockWithI3lock, lockWithXscreensaver } from '../support/lockers';
 import { startPairedComputer } from '../support/pairedComputer';
 import { ALL_PROMPTS, expectUnlock, PAM_PROMPTS } from '../support/promptTable';
 import { releaseResources } from '../support/resources';
@@ -75,3 +76,18 @@ describe.each(PAM_PROMPTS)('$program', ({ startPrompt }) => {
     await expectUnlock(prompt);
   });
 });
+
+test.each([
+  ['i3lock', lockWithI3lock],
+  ['xscreensaver', lockWithXscreensaver],
+])(
+  'locking with %s and typing the password raises no request',
+  async (_program, lockScreen) => {
+    const locker = await lockScreen(computer);
+
+    await locker.typePassword();
+
+    await expectUnlock(locker);
+    expect(phone.requestStates).toEqual([]);
+  },
+);

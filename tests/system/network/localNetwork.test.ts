@@ -24,6 +24,7 @@ import { TestPhone } from '../support/testPhone';
 const NEW_ADDRESS = '192.168.50.77';
 /** The mDNS library polls the interfaces every 15 s, and the phone must first notice the dead connection. */
 const REDISCOVERY_TIMEOUT_MS = 90_000;
+const MDNS_GROUP = '224.0.0.251';
 const BROWSE_COMMAND = 'avahi-browse --parsable --terminate _unlockcomp._tcp';
 
 let computer;
@@ -87,6 +88,22 @@ test(
   },
   2 * REDISCOVERY_TIMEOUT_MS,
 );
+
+test('the daemon keeps running when an interface has only its IPv6 address left', async () => {
+  const pidCommand = 'systemctl show --property=MainPID unlatch';
+  const expectedPid = await computer.runScript(pidCommand);
+
+  await computer.runScript(
+    'ip address add fd00::1/64 dev eth0 && ip -4 address flush dev eth0',
+  );
+  await computer.waitForScript(
+    `! ip maddress show dev eth0 | grep ${MDNS_GROUP}`,
+  );
+
+  expect(
+    await computer.runScript(`unlatch phones > /dev/null && ${pidCommand}`),
+  ).toBe(expectedPid);
+});
 
 test('Wake broadcasts a magic packet for the interface on the local network', async () => {
   const macAddress = await computer.runScript(
