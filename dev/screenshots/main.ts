@@ -50,9 +50,11 @@ async function captureScenario(
   phone: Phone,
   scenario: Scenario,
 ): Promise<void> {
+  const smallPhoneHeight =
+    phone === SMALL_PHONE ? scenario.smallPhoneHeight : undefined;
   await page.setViewportSize({
     width: phone.width,
-    height: scenario.height ?? phone.height,
+    height: smallPhoneHeight ?? scenario.height ?? phone.height,
   });
   await page.evaluate(name => window.renderScenario(name), scenario.name);
   await page.locator('#root [role]').first().waitFor({ state: 'attached' });

@@ -9,6 +9,8 @@ export interface Scenario {
   isMainScreen?: boolean;
   /** The viewport height for a screen that scrolls. */
   height?: number;
+  /** The viewport height for a screen that scrolls only on the small phone. */
+  smallPhoneHeight?: number;
   prepareState?(state: RootState): void;
   beforeRender?(fixture: ScreenFixture): void;
   interact?(driver: ScreenDriver): Promise<void>;

@@ -39,7 +39,7 @@ export function Banner({
   const { t } = useTranslation();
   const { tints } = useTheme();
   const { isTextOnly } = useLayoutMetrics();
-  useAnnouncement(title);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View style={[styles.banner, { backgroundColor: tints[tone] }]}>

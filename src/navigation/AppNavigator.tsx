@@ -30,6 +30,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerLeft: () => <BackButton />,
 };
 
+/** Memoized, so that opening the request sheet does not re-render the screens. */
 export const AppNavigator = memo(function AppNavigatorView() {
   const { t } = useTranslation();
   return (

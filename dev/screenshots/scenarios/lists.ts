@@ -66,6 +66,13 @@ export const LIST_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'devices-signedOut',
+    prepareState(state) {
+      addTypicalData(state);
+      state.account = null;
+    },
+  },
+  {
     name: 'devices-waitingRequest',
     prepareState(state) {
       addTypicalData(state);

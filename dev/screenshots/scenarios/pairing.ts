@@ -49,13 +49,13 @@ export const PAIRING_SCENARIOS: Scenario[] = [
   {
     name: 'pairing-options',
     isMainScreen: true,
-    height: 844,
+    smallPhoneHeight: 844,
     interact: driver => driver.pressControl('common.pairComputer'),
   },
   ...(['linux', 'macos', 'windows'] as const).map((os): Scenario => ({
     name: `pairing-install-${os}`,
     isMainScreen: os === 'linux',
-    height: 844,
+    smallPhoneHeight: 844,
     interact: driver => openInstallStep(driver, os),
   })),
   { name: 'pairing-scan', isMainScreen: true, interact: openScanner },

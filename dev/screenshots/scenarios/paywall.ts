@@ -11,7 +11,7 @@ export const PAYWALL_SCENARIOS: Scenario[] = [
   {
     name: 'paywall-welcome',
     isMainScreen: true,
-    height: 844,
+    smallPhoneHeight: 880,
     prepareState: openPaywall,
   },
   {

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTheme } from '../../contexts/ThemeContext';
 import { useAppSelector } from '../../hooks/redux';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppNavigator } from '../../navigation/AppNavigator';
 import { createNavigationTheme } from '../../navigation/navigationTheme';
 import { PaywallScreen } from '../../screens/auth/PaywallScreen';
@@ -18,7 +19,8 @@ export function AppContent() {
   const isPaywallOpen = useAppSelector(state => state.app.isPaywallOpen);
   const notice = useAppSelector(state => state.app.notice);
   const isSheetOpen = useAppSelector(state => state.sheet.content !== null);
-  const navigationTheme = useThemedStyles(createNavigationTheme);
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   if (launchStatus === 'loading') {
     return <LoadingScreen />;

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
@@ -5,7 +6,10 @@ import { SPACING } from '../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { useDevice } from '../../hooks/useDevice';
 import type { RootState } from '../../store/rootReducer';
-import { selectIsCloudOffline } from '../../store/selectors/cloudSelectors';
+import {
+  selectIsCloudOffline,
+  selectNeedsSignIn,
+} from '../../store/selectors/cloudSelectors';
 import { selectIsOnline } from '../../store/selectors/deviceSelectors';
 import { unlockNow } from '../../store/thunks/unlockNowThunks';
 import { Banner } from '../Banner';
@@ -40,9 +44,11 @@ function selectWaitingDeviceId({ sheet }: RootState): string | undefined {
 export function DeviceListBanners() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const networkProblem = useAppSelector(selectNetworkProblem);
   const waitingDevice = useDevice(useAppSelector(selectWaitingDeviceId));
-  if (!networkProblem && !waitingDevice) {
+  const needsSignIn = useAppSelector(selectNeedsSignIn);
+  if (!networkProblem && !waitingDevice && !needsSignIn) {
     return null;
   }
 
@@ -57,6 +63,17 @@ export function DeviceListBanners() {
           action={{
             label: t('devices.waiting.action'),
             onPress: () => dispatch(unlockNow(waitingDevice.id)),
+          }}
+        />
+      )}
+      {needsSignIn && (
+        <Banner
+          icon="cloud-lock-outline"
+          title={t('devices.signedOut.title')}
+          message={t('devices.signedOut.message')}
+          action={{
+            label: t('devices.signedOut.action'),
+            onPress: () => navigation.navigate('SignIn'),
           }}
         />
       )}

@@ -1,17 +1,20 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/redux';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDevice } from '../../hooks/useDevice';
 import { useHaptic } from '../../hooks/useHaptic';
 import { useSensorName } from '../../hooks/useSensorName';
 import { SHOW_DEVICES_ACTION } from '../../navigation/routes';
+import { selectNeedsNotificationPermission } from '../../store/selectors/cloudSelectors';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { SuccessMark } from '../illustrations/SuccessMark';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
+import { NotificationBanner } from '../settings/NotificationBanner';
 import { StatusMessage } from '../StatusMessage';
 import { PairingLayout } from './PairingLayout';
 
@@ -25,6 +28,9 @@ export function PairedView({ deviceId, hasDuplicateName }: PairedViewProps) {
   const sensor = useSensorName();
   const navigation = useNavigation();
   const device = useDevice(deviceId);
+  const needsNotificationPermission = useAppSelector(
+    selectNeedsNotificationPermission,
+  );
   useHaptic('success');
 
   // Removes the finished steps from the stack, so that Back leaves the flow.
@@ -72,6 +78,9 @@ export function PairedView({ deviceId, hasDuplicateName }: PairedViewProps) {
             title={t('pairing.paired.duplicateName.title')}
             message={t('pairing.paired.duplicateName.message', { name })}
           />
+        )}
+        {mode === 'cloud' && needsNotificationPermission && (
+          <NotificationBanner />
         )}
         <ListGroup>
           <ListRow

@@ -62,6 +62,15 @@ it('reports that the relay is offline', async () => {
   expectAlert('Cloud is offline');
 });
 
+it('offers sign-in for a Cloud device after the session has ended', async () => {
+  await renderScreens(state => {
+    addDevice(state, { mode: 'cloud' });
+    state.account = null;
+  });
+  await pressControl('Sign in');
+  expectHeading('Sign in to use Cloud');
+});
+
 describe('a notice', () => {
   it('of success disappears by itself', async () => {
     const { advanceTime } = await renderNotice('awake');
