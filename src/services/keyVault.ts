@@ -6,6 +6,7 @@ import {
   concatBytes,
 } from '@unlatch/protocol';
 import type { Device } from '../types/device';
+import { memoizeSuccess } from '../utils/async';
 import type { AppServices } from './appServices';
 import type {
   BiometricFailure,
@@ -42,7 +43,7 @@ function getItemNames({ channelKeyRef, unlockKeyRef }: KeyRefs): string[] {
 /** The layout of the app's secrets in the keychain. */
 export class KeyVault {
   private readonly services: Pick<AppServices, 'crypto' | 'keychain'>;
-  private identity: Promise<PhoneIdentity> | null = null;
+  private loadIdentityOnce = memoizeSuccess(() => this.loadIdentity());
   private lastIndexUpdate: Promise<unknown> = Promise.resolve();
 
   constructor(services: Pick<AppServices, 'crypto' | 'keychain'>) {
@@ -51,11 +52,7 @@ export class KeyVault {
 
   /** Creates the identity on first use. */
   getIdentity(): Promise<PhoneIdentity> {
-    this.identity ??= this.loadIdentity().catch(error => {
-      this.identity = null;
-      throw error;
-    });
-    return this.identity;
+    return this.loadIdentityOnce();
   }
 
   async storeDeviceKeys(
@@ -103,24 +100,31 @@ export class KeyVault {
     };
   }
 
-  deleteDeviceKeys(refs: KeyRefs): Promise<void> {
-    return this.deleteIndexedItems(itemName =>
-      getItemNames(refs).includes(itemName),
+  async deleteDeviceKeys(refs: KeyRefs): Promise<void> {
+    const deletedNames = getItemNames(refs);
+    await this.deleteItems(deletedNames);
+    await this.updateIndex(async itemNames =>
+      itemNames.filter(itemName => !deletedNames.includes(itemName)),
     );
   }
 
   /** Removes items that an interrupted unpair or a previous installation left. */
   deleteKeysExcept(retainedRefs: KeyRefs[]): Promise<void> {
     const retainedNames = retainedRefs.flatMap(getItemNames);
-    return this.deleteIndexedItems(
-      itemName => !retainedNames.includes(itemName),
-    );
+    return this.updateIndex(async itemNames => {
+      await this.deleteItems(
+        itemNames.filter(itemName => !retainedNames.includes(itemName)),
+      );
+      return itemNames.filter(itemName => retainedNames.includes(itemName));
+    });
   }
 
   async deleteAllItems(): Promise<void> {
-    await this.deleteKeysExcept([]);
-    await this.services.keychain.deleteItem(RELAY_SECRET_ITEM);
-    this.identity = null;
+    await this.lastIndexUpdate;
+    // This is also the recovery from an index that can no longer be decrypted.
+    const indexedNames = await this.readIndex().catch(() => []);
+    await this.deleteItems([...indexedNames, INDEX_ITEM, RELAY_SECRET_ITEM]);
+    this.loadIdentityOnce = memoizeSuccess(() => this.loadIdentity());
   }
 
   private async loadIdentity(): Promise<PhoneIdentity> {
@@ -136,15 +140,16 @@ export class KeyVault {
     };
   }
 
-  private deleteIndexedItems(
-    shouldDelete: (itemName: string) => boolean,
-  ): Promise<void> {
-    return this.updateIndex(async itemNames => {
-      for (const itemName of itemNames.filter(shouldDelete)) {
-        await this.services.keychain.deleteItem(itemName);
-      }
-      return itemNames.filter(itemName => !shouldDelete(itemName));
-    });
+  private async deleteItems(itemNames: string[]): Promise<void> {
+    for (const itemName of itemNames) {
+      await this.services.keychain.deleteItem(itemName);
+    }
+  }
+
+  private async readIndex(): Promise<string[]> {
+    return (
+      (await this.services.keychain.readItem(INDEX_ITEM))?.split('\n') ?? []
+    );
   }
 
   /** Serializes read-modify-write cycles. `getNextNames` only adds or only removes names. */
@@ -153,8 +158,7 @@ export class KeyVault {
   ): Promise<void> {
     const { keychain } = this.services;
     const update = this.lastIndexUpdate.then(async () => {
-      const itemNames =
-        (await keychain.readItem(INDEX_ITEM))?.split('\n') ?? [];
+      const itemNames = await this.readIndex();
       const nextNames = await getNextNames(itemNames);
       if (nextNames.length === itemNames.length) {
         return;

@@ -33,7 +33,7 @@ export function createAppStore(
     subscriptions: new Set(),
     pairingAttempt: null,
     isDeletingAccount: false,
-    directUnlockBlockedUntilMs: 0,
+    directUnlockScope: null,
     getStore: () => store,
   };
   const store: AppStore = configureStore({

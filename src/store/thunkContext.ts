@@ -45,8 +45,8 @@ export interface ThunkContext {
   pairingAttempt: PairingAttempt | null;
   /** While true, the end of the Firebase session is expected. */
   isDeletingAccount: boolean;
-  /** Monotonic time until which direct unlock is off, because an untrusted link opened the app. */
-  directUnlockBlockedUntilMs: number;
+  /** After a surface action, direct unlock applies only to the device that the owner chose, until a monotonic time. */
+  directUnlockScope: { deviceId: string | null; untilMs: number } | null;
   getStore(): Store<RootState>;
 }
 

@@ -32,3 +32,17 @@ export function checkSuccess(promise: Promise<unknown>): Promise<boolean> {
     () => false,
   );
 }
+
+/** Returns a function whose callers share one run of `load`. A rejected run is not cached. */
+export function memoizeSuccess<Value>(
+  load: () => Promise<Value>,
+): () => Promise<Value> {
+  let result: Promise<Value> | null = null;
+  return () => {
+    result ??= load().catch(error => {
+      result = null;
+      throw error;
+    });
+    return result;
+  };
+}

@@ -23,12 +23,10 @@ export class Poller {
     }
   }
 
-  /** Runs the task now if the poller is enabled. */
-  restartIfEnabled(): void {
-    if (this.currentRun) {
-      this.currentRun.cancelTimer?.();
-      void this.runTask();
-    }
+  /** Enables the poller and runs the task now. */
+  restart(): void {
+    this.currentRun?.cancelTimer?.();
+    void this.runTask();
   }
 
   private async runTask(): Promise<void> {

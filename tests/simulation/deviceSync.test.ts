@@ -6,6 +6,7 @@ import {
   saveSshHost,
 } from '../../src/store/thunks/deviceThunks';
 import { unpairDevice } from '../../src/store/thunks/unpairThunks';
+import { NO_FAULTS } from './support/simulatedNetwork';
 import { startPairedSimulation } from './support/simulation';
 
 const SSH_HOST = {
@@ -133,4 +134,16 @@ test('an unpaired companion is removed from the relay registration', async () =>
   expect([...relay.registrationsByPhoneId.values()]).toMatchObject([
     { companionIds: [] },
   ]);
+});
+
+test('a lost unpair is sent again', async () => {
+  const { clock, network, computer, phone } = await startPairedSimulation();
+  network.faultPolicy = direction =>
+    direction === 'toComputer' ? [] : NO_FAULTS();
+  await phone.performAction(unpairDevice(phone.device.id));
+
+  network.faultPolicy = NO_FAULTS;
+  await clock.advanceTime(STATUS_INTERVAL_MS);
+
+  expect(computer.storedState.pairings).toEqual([]);
 });

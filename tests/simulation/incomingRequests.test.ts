@@ -92,6 +92,22 @@ test('a request that expired in the background does not hide the next one', asyn
   expect(phone.shownRequest.kind).toBe('lock');
 });
 
+test('a request that is cancelled after its prompt closed in the background is not offered again', async () => {
+  const { simulation, computer, phone } = await startPairedSimulation();
+  const unlock = await computer.deliverRequest();
+  const finishPrompt = phone.keychain.deferPromptOutcome();
+  await phone.approveShownRequest();
+  phone.process.services.phone.setForeground(false);
+  finishPrompt('dismissed');
+  await simulation.deliverMessages();
+
+  unlock.cancel();
+  phone.process.services.phone.setForeground(true);
+  await simulation.deliverMessages();
+
+  expect(phone.shownRequest).toBeUndefined();
+});
+
 test('the history keeps the last 200 requests', async () => {
   const { computer, phone } = await startPairedSimulation();
   (await computer.deliverRequest({ kind: 'login' })).cancel();
@@ -140,6 +156,33 @@ describe('with direct unlock', () => {
       state: 'pending',
       phase: 'waiting',
     });
+  });
+
+  test("another computer's widget starts no prompt", async () => {
+    const { simulation, computer, phone } = await startWithDirectUnlock();
+    await phone.pairWithComputer(simulation.addComputer());
+    const otherDeviceId = phone.state.devices[1].id;
+    await phone.quitApp();
+    computer.requestUnlock();
+
+    phone.surfaces.emitAction({
+      action: 'unlock',
+      deviceId: otherDeviceId,
+      isTrusted: true,
+    });
+    await phone.launchApp();
+
+    expect(phone.keychain.promptCount).toBe(0);
+  });
+
+  test('a dismissed prompt does not reappear when the app returns', async () => {
+    const { computer, phone } = await startWithDirectUnlock();
+    phone.keychain.promptOutcome = 'dismissed';
+    await computer.deliverRequest();
+
+    await phone.restartApp();
+
+    expect(phone.keychain.promptCount).toBe(1);
   });
 
   test('a notification that launches the app shows one prompt', async () => {

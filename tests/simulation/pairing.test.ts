@@ -5,6 +5,7 @@ import {
   rejectPairing,
 } from '../../src/store/thunks/pairingThunks';
 import { manualPairingFormSchema } from '../../src/validation/pairingInput';
+import { NO_FAULTS } from './support/simulatedNetwork';
 import {
   attemptUnlock,
   startPairedSimulation,
@@ -174,6 +175,22 @@ describe('pairing again', () => {
     expect(computer.storedState.pairings).toMatchObject([
       { sshHosts: [{ hostname: 'example.com' }] },
     ]);
+  });
+
+  test('recovers if every ack of the last step is lost', async () => {
+    const { clock, network, computer, phone } = await startPairedSimulation();
+    const [previousPairing] = computer.storedState.pairings;
+    const isReplaced = () =>
+      computer.storedState.pairings[0].channelKey !==
+      previousPairing.channelKey;
+    network.faultPolicy = () => (isReplaced() ? [] : NO_FAULTS());
+    await phone.pairWithComputer(computer);
+    await clock.advanceTime(60_000);
+
+    network.faultPolicy = NO_FAULTS;
+    await clock.advanceTime(60_000);
+
+    expect(await attemptUnlock(computer, phone)).toBe('approved');
   });
 
   test('deletes the previous keys', async () => {

@@ -177,6 +177,17 @@ test.each(['wifi', 'cloud'])(
   },
 );
 
+test('Delete all data empties a keychain that cannot be read', async () => {
+  const { phone } = await startPairedSimulation();
+  phone.keychain.readItem = () =>
+    Promise.reject(new Error('Decryption failed'));
+  await phone.restartApp();
+
+  await phone.performAction(deleteAllData());
+
+  expect([...phone.keychain.items]).toEqual([]);
+});
+
 test('no password, key or command is stored after a full run', async () => {
   const { computer, phone } = await startPairedSimulation('cloud');
   const { channelKey, pairingKey } = computer.storedState.pairings[0];

@@ -38,6 +38,16 @@ test('the owner gets advice if the computer stays offline', async () => {
   expect(phone.state.app.notice.code).toBe('wakeTimedOut');
 });
 
+test('time in the background does not count as a failure to wake', async () => {
+  const { clock, phone } = await startWithStoppedComputer();
+  await phone.performAction(wakeDevice(phone.device.id));
+
+  phone.process.services.phone.setForeground(false);
+  await clock.advanceTime(90_000);
+
+  expect(phone.state.app.notice).toBeNull();
+});
+
 test('a send error is reported', async () => {
   const { phone } = await startWithStoppedComputer();
   phone.udp.sendBroadcast = () => Promise.reject(new Error('EHOSTUNREACH'));

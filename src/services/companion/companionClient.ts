@@ -18,7 +18,7 @@ import {
   type ChannelServices,
   type IncomingMessage,
   type RequestOptions,
-  type Response,
+  type CompanionResponse,
 } from './secureChannel';
 
 export interface CompanionClientOptions {
@@ -66,22 +66,14 @@ export class CompanionClient {
     return this.channel.createEnvelope(message);
   }
 
-  sendRequest(options: RequestOptions): Promise<Response | null> {
+  sendRequest(options: RequestOptions): Promise<CompanionResponse | null> {
     const senders = this.options.usesRelay()
       ? [this.lan, this.options.relay]
       : [this.lan];
-    let attemptCount = 0;
     return this.channel.sendRequest(senders, {
       ...options,
-      createMessage: () => {
-        const message = options.createMessage();
-        attemptCount += 1;
-        // TCP reports a dead connection only after minutes, so a retry opens a new one.
-        if (message && attemptCount > 1 && this.lan.hasConnection()) {
-          this.lan.disconnect();
-        }
-        return message;
-      },
+      // TCP reports a dead connection only after minutes, so a retry opens a new one.
+      onRetry: () => this.lan.closeConnection(),
     });
   }
 

@@ -49,7 +49,7 @@ export class PresenceMonitor {
       this.client.disconnectLan();
       this.presenceByChannel.wifi = 'checking';
     }
-    // A result from before a relay outage or a stay in the background is outdated.
+    // A result from before a relay outage or a period in the background is outdated.
     if (!config.isActive || config.relay === 'unavailable') {
       this.presenceByChannel.cloud = 'checking';
       this.nextRelayProbeMs = 0;
@@ -70,7 +70,7 @@ export class PresenceMonitor {
     if (!isConnected && nowMs >= this.nextImmediateReconnectMs) {
       this.nextImmediateReconnectMs =
         nowMs + this.services.timeouts.reconnectDelayMs;
-      this.lanPoller.restartIfEnabled();
+      this.restartLanPoller();
     }
   }
 
@@ -81,13 +81,19 @@ export class PresenceMonitor {
     this.nextRelayProbeMs = 0;
     this.relayPoller.setEnabled(false);
     this.publishPresence();
-    this.lanPoller.restartIfEnabled();
+    this.restartLanPoller();
   }
 
   stop(): void {
     this.config = { isActive: false, relay: 'unavailable' };
     this.lanPoller.setEnabled(false);
     this.relayPoller.setEnabled(false);
+  }
+
+  private restartLanPoller(): void {
+    if (this.config.isActive) {
+      this.lanPoller.restart();
+    }
   }
 
   private async pollLan(isCurrent: () => boolean): Promise<number> {

@@ -19,7 +19,7 @@ export type ChannelServices = Pick<
   AppServices,
   'clock' | 'crypto' | 'timeouts'
 >;
-export type Response = MessageOf<'ack' | 'status'>;
+export type CompanionResponse = MessageOf<'ack' | 'status'>;
 
 export interface ChannelCredentials {
   phoneId: string;
@@ -38,8 +38,10 @@ export interface RequestOptions {
   createMessage(): Message | null;
   /** Defaults to one retry for each of `timeouts.retryDelaysMs`. */
   retryCount?: number;
+  /** Runs before each retry is sent. */
+  onRetry?(): void;
   /** Receives `staleReply`, which does not end the retries, and responses that arrive after the last timeout. */
-  onResponse?(response: Response): void;
+  onResponse?(response: CompanionResponse): void;
 }
 
 export function createEnvelope(
@@ -56,7 +58,7 @@ export function createEnvelope(
   return encryptEnvelope(crypto, credentials.key, header, message);
 }
 
-function isFinalResponse(response: Response): boolean {
+function isFinalResponse(response: CompanionResponse): boolean {
   return response.type !== 'ack' || response.error !== 'staleReply';
 }
 
@@ -69,7 +71,7 @@ export class SecureChannel {
   /** By the `reqId` of a sent envelope. A handler receives null when the channel closes. */
   private readonly responseHandlers = new Map<
     string,
-    (response: Response | null) => void
+    (response: CompanionResponse | null) => void
   >();
   private isClosed = false;
 
@@ -97,20 +99,21 @@ export class SecureChannel {
    * Sends each attempt as a new envelope through all `senders`, and resolves the first final
    * response to any attempt. Resolves null only after the last attempt's full timeout: by then
    * the companion rejects every attempt as stale, so a failed unlock cannot succeed later.
+   * Closing the channel also resolves null.
    */
   async sendRequest(
     senders: EnvelopeSender[],
     options: RequestOptions,
-  ): Promise<Response | null> {
+  ): Promise<CompanionResponse | null> {
     const { clock, timeouts } = this.services;
-    const finalResponse = createDeferred<Response | null>();
+    const finalResponse = createDeferred<CompanionResponse | null>();
     const envelopeIds: string[] = [];
     const removeHandlers = () =>
       envelopeIds.forEach(envelopeId =>
         this.responseHandlers.delete(envelopeId),
       );
 
-    function handleResponse(response: Response | null): void {
+    function handleResponse(response: CompanionResponse | null): void {
       if (response === null || isFinalResponse(response)) {
         removeHandlers();
         finalResponse.resolve(response);
@@ -128,6 +131,9 @@ export class SecureChannel {
       const message = this.isClosed ? null : options.createMessage();
       if (message === null) {
         break;
+      }
+      if (envelopeIds.length > 0) {
+        options.onRetry?.();
       }
       const envelope = this.createEnvelope(message);
       envelopeIds.push(envelope.reqId);

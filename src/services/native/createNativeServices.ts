@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { deploymentConfig } from '../../../deploymentConfig';
 import { DEFAULT_APP_TIMEOUTS } from '../../constants/timeouts';
+import { memoizeSuccess } from '../../utils/async';
 import type { AppServices } from '../appServices';
 import { createAndroidKeychainService } from './keychain/androidKeychainService';
 import { iosKeychainService } from './keychain/iosKeychainService';
@@ -47,11 +48,11 @@ export function createNativeServices(): AppServices {
     QrScanner: NativeQrScanner,
     getLinkUrl: name => deploymentConfig.getLinkUrl(name),
     onUncaughtError,
-
-    async loadCloud() {
+    // Firebase can be initialized only once, and Android remounts the app when it recreates the activity.
+    loadCloud: memoizeSuccess(async () => {
       const persistence = await loadAuthPersistence({ keychain, storage });
       const cloudModule = await import('../cloud/deployedCloudService');
       return cloudModule.createDeployedCloudService(persistence);
-    },
+    }),
   };
 }

@@ -5,23 +5,23 @@ import { PairingError } from './pairingError';
 export class PairingAttempt {
   /** Set while the companion must be listed in the phone's relay registration. */
   relayCompanionId: string | null = null;
-  private readonly confirmation = createDeferred();
-  private readonly abortion = createDeferred<PairingError>();
+  private readonly confirmationDeferred = createDeferred();
+  private readonly abortDeferred = createDeferred<PairingError>();
   private readonly cleanups: (() => void)[] = [];
   private error: PairingError | null = null;
 
   confirmCode(): void {
-    this.confirmation.resolve();
+    this.confirmationDeferred.resolve();
   }
 
   waitForConfirmation(): Promise<void> {
-    return this.waitUnlessAborted(this.confirmation.promise);
+    return this.waitUnlessAborted(this.confirmationDeferred.promise);
   }
 
   /** Only the first failure is reported. */
   abort(failure: PairingError['failure']): void {
     this.error ??= new PairingError(failure);
-    this.abortion.resolve(this.error);
+    this.abortDeferred.resolve(this.error);
   }
 
   assertNotAborted(): void {
@@ -32,7 +32,7 @@ export class PairingAttempt {
 
   /** Settles like `promise`, or rejects with a PairingError as soon as the attempt is aborted. */
   async waitUnlessAborted<Value>(promise: Promise<Value>): Promise<Value> {
-    const result = await Promise.race([this.abortion.promise, promise]);
+    const result = await Promise.race([this.abortDeferred.promise, promise]);
     if (result instanceof PairingError) {
       throw result;
     }

@@ -44,6 +44,14 @@ export async function openLanRoute(
   target: PairingTarget,
   isOnLocalNetwork: boolean,
 ): Promise<PairingRoute> {
+  // On iOS the first check shows the permission dialog, during which a dial would fail.
+  if (
+    (await attempt.waitUnlessAborted(
+      services.discovery.checkLocalNetworkAccess(),
+    )) === 'denied'
+  ) {
+    throw new PairingError('localNetworkDenied');
+  }
   let lanTarget: LanTarget = {
     ...target,
     pairingId: derivePairingId(services.crypto, target.pairingCode),

@@ -32,8 +32,8 @@ export class LanConnection implements EnvelopeSender {
   private readonly services: LanServices;
   private readonly socket: TcpSocket;
   private readonly decodeChunk = createFrameDecoder();
-  private readonly greeting = createDeferred<Hello | ConnectionFailure>();
-  private readonly closure = createDeferred();
+  private readonly helloDeferred = createDeferred<Hello | ConnectionFailure>();
+  private readonly closeDeferred = createDeferred();
   private envelopeHandler: EnvelopeHandler | null = null;
 
   constructor(services: LanServices, endpoint: TcpEndpoint) {
@@ -43,7 +43,7 @@ export class LanConnection implements EnvelopeSender {
       endpoint,
       services.timeouts.connectTimeoutMs,
       {
-        // The companion speaks first, so `hello` marks the connection as usable.
+        // The connection is usable only after the companion's `hello`.
         onConnect: () => {},
         onData: chunk => this.handleChunk(chunk),
         onClose: failure =>
@@ -55,20 +55,20 @@ export class LanConnection implements EnvelopeSender {
   /** @throws ConnectionError if the connection closes or times out first. */
   async waitForHello(): Promise<Hello> {
     const { clock, timeouts } = this.services;
-    const greeting =
+    const helloResult =
       (await waitWithTimeout(
         clock,
-        this.greeting.promise,
+        this.helloDeferred.promise,
         timeouts.connectTimeoutMs,
       )) ?? 'timeout';
-    if (typeof greeting === 'string') {
-      throw new ConnectionError(greeting);
+    if (typeof helloResult === 'string') {
+      throw new ConnectionError(helloResult);
     }
-    return greeting;
+    return helloResult;
   }
 
   waitForClose(): Promise<void> {
-    return this.closure.promise;
+    return this.closeDeferred.promise;
   }
 
   setEnvelopeHandler(handler: EnvelopeHandler): void {
@@ -82,8 +82,8 @@ export class LanConnection implements EnvelopeSender {
   /** `failure` is the error of a pending `waitForHello`. */
   close(failure: ConnectionFailure = 'notFound'): void {
     this.socket.close();
-    this.greeting.resolve(failure);
-    this.closure.resolve();
+    this.helloDeferred.resolve(failure);
+    this.closeDeferred.resolve();
   }
 
   private handleChunk(chunk: Uint8Array): void {
@@ -100,7 +100,7 @@ export class LanConnection implements EnvelopeSender {
     }
     for (const frame of frames) {
       if (isHello(frame)) {
-        this.greeting.resolve(frame);
+        this.helloDeferred.resolve(frame);
       } else {
         this.envelopeHandler?.(frame);
       }

@@ -40,7 +40,7 @@ function matchesTarget(
 
 /**
  * Connects to the known hosts and to those that mDNS reports, in parallel, and keeps the
- * first connection on which the expected companion says `hello`. `cancellation` ends it early.
+ * first connection on which the expected companion sends `hello`. `cancellation` ends it early.
  * @throws ConnectionError
  */
 export async function dialCompanion(

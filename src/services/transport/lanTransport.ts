@@ -1,6 +1,6 @@
 import type { Envelope } from '@unlatch/protocol';
 import { createDeferred, type Deferred } from '../../utils/async';
-import { ConnectionError } from './connectionError';
+import { ConnectionError, getConnectionFailure } from './connectionError';
 import type { LanServices } from './lanConnection';
 import { dialCompanion, type DialResult, type LanTarget } from './lanDialer';
 import { Transport } from './transport';
@@ -30,10 +30,6 @@ export class LanTransport extends Transport {
     this.options = options;
   }
 
-  hasConnection(): boolean {
-    return this.session !== null;
-  }
-
   /** @throws ConnectionError */
   async connect(): Promise<DialResult> {
     const session = this.session ?? (await this.openSession());
@@ -55,6 +51,10 @@ export class LanTransport extends Transport {
       cancellation.resolve();
     }
     this.dialCancellations.clear();
+    this.closeConnection();
+  }
+
+  closeConnection(): void {
     if (this.session) {
       this.closeSession(this.session);
     }
@@ -64,25 +64,24 @@ export class LanTransport extends Transport {
   private async openSession(): Promise<Session> {
     const cancellation = createDeferred();
     this.dialCancellations.add(cancellation);
-    try {
-      const dialResult = await dialCompanion(
-        this.services,
-        this.options.getTarget(),
-        cancellation.promise,
-      );
-      if (this.session === null && this.dialCancellations.has(cancellation)) {
-        return this.startSession(dialResult);
+    const dialOutcome = await dialCompanion(
+      this.services,
+      this.options.getTarget(),
+      cancellation.promise,
+    ).catch(getConnectionFailure);
+    const isCancelled = !this.dialCancellations.delete(cancellation);
+    const hasFailed = typeof dialOutcome === 'string';
+    if (!hasFailed) {
+      if (this.session === null && !isCancelled) {
+        return this.startSession(dialOutcome);
       }
-      dialResult.connection.close();
-      throw new ConnectionError('notFound');
-    } catch (error) {
-      if (this.session) {
-        return this.session;
-      }
-      throw error;
-    } finally {
-      this.dialCancellations.delete(cancellation);
+      dialOutcome.connection.close();
     }
+    // A concurrent dial may have succeeded.
+    if (this.session) {
+      return this.session;
+    }
+    throw new ConnectionError(hasFailed ? dialOutcome : 'notFound');
   }
 
   private startSession(dialResult: DialResult): Session {

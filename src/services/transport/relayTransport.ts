@@ -1,5 +1,6 @@
 import type { Envelope } from '@unlatch/protocol';
 import type { Unsubscribe } from '../../types/subscription';
+import { memoizeSuccess } from '../../utils/async';
 import type { AppServices } from '../appServices';
 import { CloudError, type CloudService } from '../cloudService';
 import { Transport } from './transport';
@@ -12,28 +13,25 @@ interface RelayTransportListener {
   onWriteRefused(): void;
 }
 
+interface Subscription {
+  phoneId: string;
+  /** Absent while Firebase is loading, and if it failed to load. */
+  unsubscribe?: Unsubscribe;
+}
+
 /** The one relay connection that all devices share. It loads Firebase on first use. */
 export class RelayTransport extends Transport {
-  private readonly services: Pick<AppServices, 'loadCloud'>;
+  readonly getCloud: () => Promise<CloudService>;
   private readonly listener: RelayTransportListener;
-  private cloud: Promise<CloudService> | null = null;
-  private subscription: { unsubscribe?: Unsubscribe } | null = null;
+  private subscription: Subscription | null = null;
 
   constructor(
     services: Pick<AppServices, 'loadCloud'>,
     listener: RelayTransportListener,
   ) {
     super('cloud');
-    this.services = services;
+    this.getCloud = memoizeSuccess(() => services.loadCloud());
     this.listener = listener;
-  }
-
-  getCloud(): Promise<CloudService> {
-    this.cloud ??= this.services.loadCloud().catch(error => {
-      this.cloud = null;
-      throw error;
-    });
-    return this.cloud;
   }
 
   async sendEnvelope(envelope: Envelope): Promise<void> {
@@ -53,7 +51,7 @@ export class RelayTransport extends Transport {
     if (this.subscription) {
       return;
     }
-    const subscription: { unsubscribe?: Unsubscribe } = {};
+    const subscription: Subscription = { phoneId };
     this.subscription = subscription;
     this.listener.onStatusChange('connecting');
     const cloud = await this.getCloud().catch(() => null);
@@ -81,9 +79,13 @@ export class RelayTransport extends Transport {
   }
 
   async reconnect(): Promise<void> {
-    if (this.subscription) {
+    const { subscription } = this;
+    if (subscription?.unsubscribe) {
       const cloud = await this.getCloud();
       await cloud.reconnect();
+    } else if (subscription) {
+      this.stopListening();
+      await this.startListening(subscription.phoneId);
     }
   }
 }

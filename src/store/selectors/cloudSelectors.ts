@@ -1,5 +1,6 @@
 import type { Device } from '../../types/device';
 import type { RootState } from '../rootReducer';
+import { selectDevicesWithKeys } from './deviceSelectors';
 
 /** A device that left Cloud keeps the relay until its companion has received that change. */
 export function selectUsesRelay(state: RootState, device: Device): boolean {
@@ -11,15 +12,11 @@ export function selectUsesRelay(state: RootState, device: Device): boolean {
 
 /** The companions with which this phone exchanges relay envelopes. */
 export function selectRelayCompanionIds(state: RootState): string[] {
-  const { unconfirmedDevice, pendingUnpairs } = state.outbox;
-  const devices = unconfirmedDevice
-    ? [...state.devices, unconfirmedDevice]
-    : state.devices;
   return [
-    ...devices
+    ...selectDevicesWithKeys(state)
       .filter(device => selectUsesRelay(state, device))
       .map(device => device.companionId),
-    ...pendingUnpairs
+    ...state.outbox.pendingUnpairs
       .filter(({ usesRelay }) => usesRelay)
       .map(({ envelope }) => envelope.to),
   ];
@@ -48,4 +45,9 @@ export function selectNeedsNotificationPermission(state: RootState): boolean {
     selectHasCloudDevice(state) &&
     state.app.permissions.notifications !== 'granted'
   );
+}
+
+/** True after the server has ended the session of a phone that has Cloud devices. */
+export function selectNeedsSignIn(state: RootState): boolean {
+  return selectHasCloudDevice(state) && state.account === null;
 }

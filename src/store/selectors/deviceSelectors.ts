@@ -16,6 +16,16 @@ export function selectDevice(
   return state.devices.find(({ id }) => id === deviceId);
 }
 
+/** The paired devices and the one whose pairing is not confirmed yet. */
+export function selectDevicesWithKeys({
+  devices,
+  outbox,
+}: RootState): Device[] {
+  return outbox.unconfirmedDevice
+    ? [...devices, outbox.unconfirmedDevice]
+    : devices;
+}
+
 /** Until the owner chooses one, the first paired device is the default. */
 export function selectDefaultDeviceId(state: RootState): string | null {
   return state.settings.defaultDeviceId ?? state.devices[0]?.id ?? null;

@@ -8,7 +8,9 @@ export type RequestEvent =
   | { type: 'replyAcknowledged' }
   | { type: 'denied' }
   | { type: 'cancelled' }
+  /** The companion reports the expiry. */
   | { type: 'expired' }
+  | { type: 'deadlinePassed' }
   | { type: 'failed'; failure: RequestFailure };
 
 export const INITIAL_REQUEST_STATUS: RequestStatus = {
@@ -42,6 +44,11 @@ export function getNextStatus(
     case 'cancelled':
     case 'expired':
       return { state: event.type, phase };
+    case 'deadlinePassed':
+      // A reply without an `ack` may have unlocked the computer.
+      return phase === 'sending'
+        ? { state: 'failed', phase, failure: 'unconfirmed' }
+        : { state: 'expired', phase };
     case 'failed':
       return { state: 'failed', phase, failure: event.failure };
   }

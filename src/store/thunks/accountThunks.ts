@@ -1,4 +1,3 @@
-import type { ConnectionMode } from '@unlatch/protocol';
 import { CloudError, type CloudErrorCode } from '../../services/cloudService';
 import { checkSuccess } from '../../utils/async';
 import { selectCloudDeviceIds } from '../selectors/cloudSelectors';
@@ -82,14 +81,12 @@ export function signIn(
   };
 }
 
-/** Changes the mode of the devices, and waits briefly until their companions have confirmed it. */
-function switchDevices(
-  deviceIds: string[],
-  mode: ConnectionMode,
-): AsyncAppThunk {
-  return async dispatch => {
+/** Switches the Cloud devices to Wi-Fi, and waits one attempt for their companions to confirm it. */
+function switchDevicesToWifi(): AsyncAppThunk {
+  return async (dispatch, getState) => {
+    const deviceIds = selectCloudDeviceIds(getState());
     for (const deviceId of deviceIds) {
-      dispatch(deviceUpdated({ deviceId, changes: { mode } }));
+      dispatch(deviceUpdated({ deviceId, changes: { mode: 'wifi' } }));
       dispatch(sequenceIncremented({ deviceId, messageType: 'configure' }));
     }
     await dispatch(saveState());
@@ -99,10 +96,8 @@ function switchDevices(
   };
 }
 
-/** Switches every Cloud device to Wi-Fi, and removes the account from the phone. */
-export function turnOffCloud(): AsyncAppThunk {
-  return async (dispatch, getState) => {
-    await dispatch(switchDevices(selectCloudDeviceIds(getState()), 'wifi'));
+export function removeAccount(): AsyncAppThunk {
+  return async dispatch => {
     dispatch(signedOut());
     await dispatch(saveState());
   };
@@ -111,7 +106,8 @@ export function turnOffCloud(): AsyncAppThunk {
 export function signOut(): AsyncAppThunk {
   return async (dispatch, getState) => {
     if (getState().account) {
-      await dispatch(turnOffCloud());
+      await dispatch(switchDevicesToWifi());
+      await dispatch(removeAccount());
       await dispatch(endFirebaseSession()).catch(error =>
         dispatch(recordError(error)),
       );
@@ -120,18 +116,18 @@ export function signOut(): AsyncAppThunk {
 }
 
 export function deleteAccount(): AsyncAppThunk<'deleted' | CloudErrorCode> {
-  return async (dispatch, getState, context) => {
-    const cloudDeviceIds = selectCloudDeviceIds(getState());
-    // The relay refuses the account's envelopes once it is deleted.
-    await dispatch(switchDevices(cloudDeviceIds, 'wifi'));
-    context.isDeletingAccount = true;
+  return async (dispatch, _getState, context) => {
     try {
+      // The devices must switch while the account can still send envelopes, and only a local
+      // connection can switch them back. This call first proves that the server is reachable.
       const cloud = await context.relay.getCloud();
+      await cloud.syncEntitlement(null);
+      await dispatch(switchDevicesToWifi());
+      context.isDeletingAccount = true;
       await cloud.deleteAccount();
-      await dispatch(turnOffCloud());
+      await dispatch(removeAccount());
       return 'deleted';
     } catch (error) {
-      void dispatch(switchDevices(cloudDeviceIds, 'cloud'));
       return dispatch(classifyError(error));
     } finally {
       context.isDeletingAccount = false;

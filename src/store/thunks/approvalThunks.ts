@@ -46,7 +46,7 @@ const EVENT_BY_ACK_ERROR: Record<
 
 function endApproval(request: UnlockRequest, event: RequestEvent): AppThunk {
   return dispatch => {
-    if (event === KEY_LOST) {
+    if (event.type === 'failed' && event.failure === 'keyLost') {
       dispatch(
         deviceUpdated({
           deviceId: request.deviceId,
@@ -58,21 +58,15 @@ function endApproval(request: UnlockRequest, event: RequestEvent): AppThunk {
   };
 }
 
-/** Returns the countdown of a pending request, or null. Expires a request whose timer is overdue. */
-function checkRemainingMs(requestId: string): AppThunk<number | null> {
-  return (dispatch, getState, { services }) => {
+/** Returns null if the request has ended, or if its deadline has passed before its timer fired. */
+function getRemainingMs(requestId: string): AppThunk<number | null> {
+  return (_dispatch, getState, { services }) => {
     const entry = selectQueueEntry(getState(), requestId);
-    if (!entry) {
-      return null;
-    }
-    const remainingMs =
-      entry.details.deadlineMs - services.clock.getMonotonicMs();
-    if (remainingMs <= 0) {
-      dispatch(applyRequestEvent(requestId, { type: 'expired' }));
-      return null;
-    }
+    const remainingMs = entry
+      ? entry.details.deadlineMs - services.clock.getMonotonicMs()
+      : 0;
     // Rounded strictly upward: the companion's staleness check needs a countdown above its own.
-    return Math.floor(remainingMs) + 1;
+    return remainingMs > 0 ? Math.floor(remainingMs) + 1 : null;
   };
 }
 
@@ -90,7 +84,7 @@ function handleReplyAck(
       );
       return;
     }
-    const ownRemainingMs = dispatch(checkRemainingMs(request.id));
+    const ownRemainingMs = dispatch(getRemainingMs(request.id));
     if (
       remainingMs !== undefined &&
       ownRemainingMs !== null &&
@@ -116,7 +110,7 @@ function sendReply(
       .get(request.deviceId)
       ?.client.sendRequest({
         createMessage() {
-          const remainingMs = dispatch(checkRemainingMs(request.id));
+          const remainingMs = dispatch(getRemainingMs(request.id));
           return remainingMs === null
             ? null
             : {
@@ -160,7 +154,7 @@ export function approveRequest(requestId: string): AsyncAppThunk {
     const entry = selectQueueEntry(getState(), requestId);
     const device = request && selectDevice(getState(), request.deviceId);
     const applyBeforeDeadline = (event: RequestEvent) =>
-      dispatch(checkRemainingMs(requestId)) !== null &&
+      dispatch(getRemainingMs(requestId)) !== null &&
       dispatch(applyRequestEvent(requestId, event));
     if (
       !request ||

@@ -7,7 +7,7 @@ import { selectRequest } from '../selectors/requestSelectors';
 import { accountUpdated } from '../slices/accountSlice';
 import { noticeShown } from '../slices/appSlice';
 import type { AppThunk, AsyncAppThunk } from '../thunkContext';
-import { turnOffCloud } from './accountThunks';
+import { removeAccount } from './accountThunks';
 import { observeState, waitForState } from './observerThunks';
 import { registerPhone, syncServerEntitlement } from './relayThunks';
 
@@ -27,10 +27,11 @@ function selectRegistrationKey(state: RootState): string | null {
   ].join();
 }
 
+/** The devices stay in Cloud mode, so that signing in again restores them from any network. */
 function handleSessionLoss(): AsyncAppThunk {
   return async (dispatch, getState, { isDeletingAccount }) => {
     if (getState().account && !isDeletingAccount) {
-      await dispatch(turnOffCloud());
+      await dispatch(removeAccount());
       dispatch(noticeShown({ code: 'signedOut' }));
     }
   };
@@ -79,16 +80,18 @@ export function startCloudSession(): AppThunk {
       }
     }
 
-    // A renewal or a change of the phone's clock can happen during any stay in the background.
-    function refreshSession(isActive: boolean): void {
-      if (isActive) {
-        // Without a push token, requests still arrive while the app is open.
-        void Promise.allSettled([
-          watchUser(),
-          dispatch(syncServerEntitlement()),
-          push.register().then(storePushToken),
-        ]);
+    function handleActivityChange(isActive: boolean): void {
+      if (!isActive) {
+        relay.stopListening();
+        return;
       }
+      // Each step is repeated at the next activation, and requests arrive without the last two.
+      void Promise.allSettled([
+        startListener(),
+        watchUser(),
+        dispatch(syncServerEntitlement()),
+        push.register().then(storePushToken),
+      ]);
     }
 
     subscriptions.add(() => {
@@ -100,12 +103,7 @@ export function startCloudSession(): AppThunk {
     subscriptions.add(
       push.onMessage(requestId => dispatch(verifyListener(requestId))),
     );
-    dispatch(observeState(selectNeedsRelayListener, refreshSession));
-    dispatch(
-      observeState(selectNeedsRelayListener, isNeeded =>
-        isNeeded ? startListener() : relay.stopListening(),
-      ),
-    );
+    dispatch(observeState(selectNeedsRelayListener, handleActivityChange));
     dispatch(
       observeState(
         selectRegistrationKey,

@@ -8,7 +8,7 @@ type Command =
   | Omit<MessageOf<'startUnlock'>, 'sequence'>
   | Omit<MessageOf<'wake'>, 'sequence'>;
 
-/** The owner is waiting for the result, so a command gives up sooner than an unlock reply. */
+/** The owner is waiting for the result, so a command has fewer retries than an unlock reply. */
 const COMMAND_RETRY_COUNT = 1;
 
 /** Sends `command` under the device's next sequence. Resolves null if the companion is not reachable. */

@@ -24,9 +24,10 @@ export function syncConfiguration(deviceId: string): AsyncAppThunk {
       createMessage: () => ({ type: 'configure', ...synced, sshHosts }),
       retryCount: 0,
     });
+    const currentDevice = selectDevice(getState(), deviceId);
     const isNewest =
-      synced.sequence >
-      (selectDevice(getState(), deviceId)?.synced.sequence ?? Infinity);
+      currentDevice !== undefined &&
+      synced.sequence > currentDevice.synced.sequence;
     if (response?.type === 'ack' && response.error === undefined && isNewest) {
       dispatch(deviceUpdated({ deviceId, changes: { synced } }));
     }

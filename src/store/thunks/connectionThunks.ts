@@ -82,7 +82,8 @@ export function startCompanionLinks(): AsyncAppThunk {
       getState().devices.map(async device => {
         const [{ phoneId }, channelKey] = await Promise.all([
           vault.getIdentity(),
-          vault.readChannelKey(device),
+          // One undecryptable item must not block the other devices.
+          vault.readChannelKey(device).catch(() => null),
         ]);
         if (channelKey === null) {
           dispatch(

@@ -57,7 +57,8 @@ export function saveDevice(
 ): AsyncAppThunk<boolean> {
   return async (dispatch, getState) => {
     const device = selectDevice(getState(), deviceId);
-    if (!device || (values.mode === 'cloud' && !getState().account)) {
+    const isSwitchToCloud = device?.mode === 'wifi' && values.mode === 'cloud';
+    if (!device || (isSwitchToCloud && !getState().account)) {
       return false;
     }
     const editedDevice = { ...device, ...values };

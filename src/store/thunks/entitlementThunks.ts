@@ -68,6 +68,6 @@ export function requireEntitlement(
       }
       return isEntitled;
     });
-    return isCacheValid || verification;
+    return isCacheValid ? true : await verification;
   };
 }

@@ -25,9 +25,11 @@ export function handleSurfaceAction({
 }: SurfaceAction): AsyncAppThunk {
   return async (dispatch, getState, context) => {
     const { clock, timeouts } = context.services;
-    context.directUnlockBlockedUntilMs = isTrusted
-      ? 0
-      : clock.getMonotonicMs() + timeouts.requestLifetimeMs;
+    const targetId = deviceId ?? selectDefaultDeviceId(getState());
+    context.directUnlockScope = {
+      deviceId: isTrusted && action === 'unlock' ? targetId : null,
+      untilMs: clock.getMonotonicMs() + timeouts.requestLifetimeMs,
+    };
 
     if (action === 'open') {
       return;
@@ -37,7 +39,6 @@ export function handleSurfaceAction({
       waitForState(state => state.app.isForeground, timeouts.attemptTimeoutMs),
     );
 
-    const targetId = deviceId ?? selectDefaultDeviceId(getState());
     if (targetId === null) {
       dispatch(noticeShown({ code: 'noDevice' }));
     } else if (!selectDevice(getState(), targetId)) {
@@ -79,7 +80,8 @@ function waitForRequest(requestId: string): AsyncAppThunk<boolean> {
 
 /** Opens the request of a tapped notification. Its sender deletes the envelope when it expires. */
 export function openNotification(requestId: string): AsyncAppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, context) => {
+    context.directUnlockScope = null;
     if (
       !selectIsRequestAvailable(getState(), requestId) &&
       selectShownRequest(getState())?.state !== 'pending'
@@ -88,8 +90,8 @@ export function openNotification(requestId: string): AsyncAppThunk {
     }
     if (await dispatch(waitForRequest(requestId))) {
       await dispatch(openRequest(requestId, 'owner'));
-      return;
     }
+    // Has no effect if the request has replaced the lookup.
     const { relayStatus } = getState().connections;
     const isRelayUnreachable =
       relayStatus === 'offline' || relayStatus === 'connecting';

@@ -12,7 +12,7 @@ import { openRequest } from './sheetThunks';
 type IncomingRequest = IncomingMessage<MessageOf<'unlockRequest'>>;
 
 /** False for a duplicate id and for a reused nonce. A request that was pending at the last exit is accepted again. */
-function isAcceptable(
+function shouldEnqueueRequest(
   state: RootState,
   deviceId: string,
   { envelope, message }: IncomingRequest,
@@ -95,8 +95,9 @@ export function receiveUnlockRequest(
 ): AppThunk {
   return (dispatch, getState) => {
     const requestId = incoming.envelope.reqId;
-    const isNew = isAcceptable(getState(), deviceId, incoming);
-    if (isNew) {
+    const trigger = selectRequest(getState(), requestId) ? 'resend' : 'arrival';
+    const shouldEnqueue = shouldEnqueueRequest(getState(), deviceId, incoming);
+    if (shouldEnqueue) {
       dispatch(enqueueRequest(deviceId, incoming));
     }
     if (
@@ -105,8 +106,8 @@ export function receiveUnlockRequest(
     ) {
       dispatch(applyRequestEvent(requestId, { type: 'cancelled' }));
     }
-    if (isNew && selectQueueEntry(getState(), requestId)) {
-      void dispatch(openRequest(requestId, 'arrival'));
+    if (shouldEnqueue && selectQueueEntry(getState(), requestId)) {
+      void dispatch(openRequest(requestId, trigger));
     }
   };
 }

@@ -1,10 +1,11 @@
 import { checkSuccess } from '../../utils/async';
+import { selectDevicesWithKeys } from '../selectors/deviceSelectors';
 import { launchStatusChanged } from '../slices/appSlice';
 import type { AsyncAppThunk } from '../thunkContext';
 import { startCloudSession } from './cloudSessionThunks';
 import { startCompanionLinks } from './connectionThunks';
 import { requireEntitlement } from './entitlementThunks';
-import { resumeInterruptedPairing } from './pairingCompletionThunks';
+import { startPairingRecovery } from './pairingCompletionThunks';
 import { cancelPairing } from './pairingThunks';
 import { refreshPhoneStatus } from './phoneStatusThunks';
 import { resumeStoredRequests } from './requestStatusThunks';
@@ -73,14 +74,9 @@ export function startApp(): AsyncAppThunk {
     dispatch(launchStatusChanged('ready'));
     dispatch(startCloudSession());
     dispatch(startUnpairDelivery());
-    const { devices, outbox } = getState();
     void checkSuccess(
-      vault.deleteKeysExcept(
-        outbox.unconfirmedDevice
-          ? [...devices, outbox.unconfirmedDevice]
-          : devices,
-      ),
+      vault.deleteKeysExcept(selectDevicesWithKeys(getState())),
     );
-    void dispatch(resumeInterruptedPairing());
+    dispatch(startPairingRecovery());
   };
 }

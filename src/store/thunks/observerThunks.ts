@@ -1,4 +1,9 @@
-import { createDeferred, waitWithTimeout } from '../../utils/async';
+import {
+  checkSuccess,
+  createDeferred,
+  waitWithTimeout,
+} from '../../utils/async';
+import { Poller } from '../../utils/poller';
 import type { RootState } from '../rootReducer';
 import type { AppThunk, AsyncAppThunk } from '../thunkContext';
 
@@ -47,5 +52,24 @@ export function observeState<Value>(
       }),
     );
     listener(lastValue);
+  };
+}
+
+/** Repeats `task` at the status interval while the result of `selector` is truthy, and at once when it changes. */
+export function pollWhile(
+  selector: (state: RootState) => unknown,
+  task: () => Promise<unknown>,
+): AppThunk {
+  return (dispatch, _getState, { services, subscriptions }) => {
+    const poller = new Poller(services.clock, async () => {
+      await checkSuccess(task());
+      return services.timeouts.lanStatusIntervalMs;
+    });
+    subscriptions.add(() => poller.setEnabled(false));
+    dispatch(
+      observeState(selector, value =>
+        value ? poller.restart() : poller.setEnabled(false),
+      ),
+    );
   };
 }

@@ -7,15 +7,21 @@ import { LanTransport } from '../../services/transport/lanTransport';
 import type { Transport } from '../../services/transport/transport';
 import type { Device, PendingUnpair } from '../../types/device';
 import { checkSuccess } from '../../utils/async';
-import { getLanTarget, selectDevice } from '../selectors/deviceSelectors';
+import type { RootState } from '../rootReducer';
+import {
+  getLanTarget,
+  selectDevice,
+  selectIsOnline,
+} from '../selectors/deviceSelectors';
 import { noticeShown } from '../slices/appSlice';
 import {
   unconfirmedDeviceDiscarded,
   unconfirmedDeviceStored,
 } from '../slices/outboxSlice';
 import { devicePaired } from '../slices/sharedActions';
-import type { AsyncAppThunk } from '../thunkContext';
+import type { AppThunk, AsyncAppThunk } from '../thunkContext';
 import { openCompanionLink } from './connectionThunks';
+import { pollWhile } from './observerThunks';
 import { saveState } from './saveThunks';
 import { createPendingUnpair } from './unpairThunks';
 
@@ -87,7 +93,28 @@ export function completePairing(
       companionId: device.companionId,
       key: channelKey,
     };
-    if (!(await sendPairComplete(services, transport, credentials))) {
+    const isAcknowledged = await sendPairComplete(
+      services,
+      transport,
+      credentials,
+    );
+    const previousDevice = selectDevice(getState(), device.id);
+    if (
+      getState().outbox.unconfirmedDevice?.channelKeyRef !==
+      device.channelKeyRef
+    ) {
+      // A concurrent recovery, a later pairing or Delete all data has already decided.
+      return previousDevice?.channelKeyRef === device.channelKeyRef;
+    }
+    if (
+      !isAcknowledged &&
+      previousDevice &&
+      !selectIsOnline(getState(), device.id)
+    ) {
+      // The companion may hold either pairing, so both sets of keys stay until one of them works.
+      return false;
+    }
+    if (!isAcknowledged) {
       // The companion may have stored the pairing although its `ack` was lost.
       const envelope = createEnvelope(services, credentials, {
         type: 'unpair',
@@ -100,7 +127,6 @@ export function completePairing(
       );
       return false;
     }
-    const previousDevice = selectDevice(getState(), device.id);
     dispatch(devicePaired(device));
     dispatch(openCompanionLink(device, phoneId, channelKey));
     const isSaved = await dispatch(saveState());
@@ -111,8 +137,7 @@ export function completePairing(
   };
 }
 
-/** Finishes a pairing during whose last step the app was terminated. */
-export function resumeInterruptedPairing(): AsyncAppThunk {
+function resumeInterruptedPairing(): AsyncAppThunk {
   return async (dispatch, getState, { services, relay, vault }) => {
     const device = getState().outbox.unconfirmedDevice;
     if (!device) {
@@ -135,10 +160,30 @@ export function resumeInterruptedPairing(): AsyncAppThunk {
     } else {
       await dispatch(discardDevice(device));
     }
-    if (!isPaired) {
+    if (!isPaired && !selectDevice(getState(), device.id)) {
       dispatch(
         noticeShown({ code: 'pairingInterrupted', deviceName: device.name }),
       );
     }
   };
+}
+
+function selectHasInterruptedPairing({
+  app,
+  outbox,
+  pairing,
+}: RootState): boolean {
+  const isPairing =
+    pairing.step === 'connecting' || pairing.step === 'comparing';
+  return app.isForeground && outbox.unconfirmedDevice !== null && !isPairing;
+}
+
+/** Repeats the last step of a pairing that a termination or a lost connection interrupted. */
+export function startPairingRecovery(): AppThunk {
+  return dispatch =>
+    dispatch(
+      pollWhile(selectHasInterruptedPairing, () =>
+        dispatch(resumeInterruptedPairing()),
+      ),
+    );
 }

@@ -1,4 +1,4 @@
-import type { ConnectionMode } from '@unlatch/protocol';
+import { ProtocolError, type ConnectionMode } from '@unlatch/protocol';
 import type { BiometricStatus } from '../../services/keychainService';
 import { PairingAttempt } from '../../services/pairing/pairingAttempt';
 import { PairingError } from '../../services/pairing/pairingError';
@@ -40,11 +40,11 @@ function checkBiometrics(): AsyncAppThunk<PairingFailure | null> {
 
 /** Reports what would make pairing fail, before the owner sets up the computer. */
 export function checkPairingPreconditions(
-  isRepair: boolean,
+  isExistingDevice: boolean,
 ): AsyncAppThunk<PairingFailure | null> {
   return async (dispatch, getState) => {
     const failure =
-      isRepair || selectCanAddDevice(getState())
+      isExistingDevice || selectCanAddDevice(getState())
         ? await dispatch(checkBiometrics())
         : 'deviceLimit';
     if (failure) {
@@ -126,6 +126,14 @@ function runAttempt(
   };
 }
 
+/** Transports throw PairingError and an invalid offer throws ProtocolError; other errors come from the keychain. */
+function getFailure(error: unknown): PairingError['failure'] {
+  if (error instanceof PairingError) {
+    return error.failure;
+  }
+  return error instanceof ProtocolError ? 'codeRejected' : 'saveFailed';
+}
+
 /** Runs one pairing to its end. `state.pairing` shows the progress and the result. */
 export function pairDevice(
   target: PairingTarget,
@@ -142,9 +150,7 @@ export function pairDevice(
       if (!(error instanceof PairingError)) {
         void dispatch(recordError(error));
       }
-      // Transport errors arrive as PairingError, which leaves the keychain as the source of others.
-      const failure =
-        error instanceof PairingError ? error.failure : 'saveFailed';
+      const failure = getFailure(error);
       if (failure !== 'cancelled') {
         dispatch(
           showStep(attempt, {

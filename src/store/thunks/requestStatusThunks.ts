@@ -48,7 +48,7 @@ export function scheduleExpiry(
   return (dispatch, _getState, context) => {
     function expireRequest(): void {
       context.expiryTimersByRequestId.delete(requestId);
-      dispatch(applyRequestEvent(requestId, { type: 'expired' }));
+      dispatch(applyRequestEvent(requestId, { type: 'deadlinePassed' }));
     }
 
     cancelExpiryTimer(context, requestId);

@@ -15,8 +15,8 @@ import { approveRequest } from './approvalThunks';
 import { refuseUnentitledRequest } from './denialThunks';
 import { requireEntitlement } from './entitlementThunks';
 
-/** `arrival`: the request has just been received. `owner`: the owner asked for it. */
-type OpenTrigger = 'arrival' | 'owner';
+/** `arrival`: the request is new. `resend`: the owner has seen it before. `owner`: the owner asked for it. */
+type OpenTrigger = 'arrival' | 'resend' | 'owner';
 
 /** Nothing replaces a pending request, and only the owner replaces a result or a lookup in progress. */
 function canReplaceContent(state: RootState, trigger: OpenTrigger): boolean {
@@ -30,12 +30,33 @@ function canReplaceContent(state: RootState, trigger: OpenTrigger): boolean {
   );
 }
 
+function shouldPromptAtOnce(
+  deviceId: string,
+  trigger: OpenTrigger,
+): AppThunk<boolean> {
+  return (_dispatch, getState, { services, directUnlockScope }) => {
+    if (
+      !getState().app.isForeground ||
+      !selectDevice(getState(), deviceId)?.directUnlock
+    ) {
+      return false;
+    }
+    if (
+      directUnlockScope &&
+      services.clock.getMonotonicMs() < directUnlockScope.untilMs
+    ) {
+      return directUnlockScope.deviceId === deviceId;
+    }
+    return trigger !== 'resend';
+  };
+}
+
 /** The one entry to the sheet for the listener, notifications, system surfaces and Unlock now. */
 export function openRequest(
   requestId: string,
   trigger: OpenTrigger,
 ): AsyncAppThunk {
-  return async (dispatch, getState, context) => {
+  return async (dispatch, getState) => {
     const isEntitled = await dispatch(
       requireEntitlement(() => dispatch(refuseUnentitledRequest(requestId))),
     );
@@ -49,15 +70,7 @@ export function openRequest(
       return;
     }
     dispatch(requestShown({ id: requestId, deviceId: request.deviceId }));
-
-    const isPromptAllowed =
-      getState().app.isForeground &&
-      context.services.clock.getMonotonicMs() >=
-        context.directUnlockBlockedUntilMs;
-    if (
-      isPromptAllowed &&
-      selectDevice(getState(), request.deviceId)?.directUnlock
-    ) {
+    if (dispatch(shouldPromptAtOnce(request.deviceId, trigger))) {
       await dispatch(approveRequest(requestId));
     }
   };
@@ -82,7 +95,7 @@ export function dismissSheet(): AppThunk {
   };
 }
 
-/** Removes a result from an earlier visit, behind which the next request would wait. */
+/** Removes the result on screen, behind which the next request would wait. */
 export function dismissOutdatedResult(): AppThunk {
   return (dispatch, getState) => {
     const shownRequest = selectShownRequest(getState());
@@ -93,7 +106,7 @@ export function dismissOutdatedResult(): AppThunk {
 }
 
 /**
- * Empties the sheet for the background, in which a cancellation would be missed. Both
+ * Empties the sheet when the connections close, because a cancellation would be missed. Both
  * transports deliver the requests that are still pending again in the foreground.
  */
 export function suspendSheet(): AppThunk {

@@ -4,6 +4,7 @@ import type { SurfaceSnapshot } from '../../services/surfaceService';
 import { checkSuccess } from '../../utils/async';
 import type { RootState } from '../rootReducer';
 import { selectDefaultDeviceId } from '../selectors/deviceSelectors';
+import { selectNeedsConnections } from '../selectors/presenceSelectors';
 import { foregroundChanged } from '../slices/appSlice';
 import { networkChanged } from '../slices/connectionsSlice';
 import type { AppThunk } from '../thunkContext';
@@ -42,7 +43,7 @@ function handleForegroundChange(isForeground: boolean): AppThunk {
       void dispatch(refreshEntitlement());
     } else {
       dispatch(foregroundChanged(false));
-      dispatch(suspendSheet());
+
       dispatch(checkCachedEntitlement());
       void dispatch(saveState());
     }
@@ -72,6 +73,13 @@ export function subscribeToSystemEvents(): AppThunk {
   return (dispatch, _getState, { services, subscriptions }) => {
     let isInitialNetworkState = true;
     dispatch(foregroundChanged(services.phone.isForeground()));
+    dispatch(
+      observeState(selectNeedsConnections, needsConnections => {
+        if (!needsConnections) {
+          dispatch(suspendSheet());
+        }
+      }),
+    );
     subscriptions.add(
       services.phone.onForegroundChange(isForeground =>
         dispatch(handleForegroundChange(isForeground)),

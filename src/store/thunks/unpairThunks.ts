@@ -2,7 +2,6 @@ import type { Envelope } from '@unlatch/protocol';
 import { LanTransport } from '../../services/transport/lanTransport';
 import type { Device, PendingUnpair } from '../../types/device';
 import { checkSuccess, waitWithTimeout } from '../../utils/async';
-import { Poller } from '../../utils/poller';
 import type { RootState } from '../rootReducer';
 import { selectUsesRelay } from '../selectors/cloudSelectors';
 import { getLanTarget, selectDevice } from '../selectors/deviceSelectors';
@@ -10,8 +9,10 @@ import { unpairDelivered } from '../slices/outboxSlice';
 import { deviceRemoved } from '../slices/sharedActions';
 import type { AppThunk, AsyncAppThunk, ThunkContext } from '../thunkContext';
 import { recordError } from './crashThunks';
-import { observeState } from './observerThunks';
+import { pollWhile } from './observerThunks';
 import { saveState } from './saveThunks';
+
+const UNPAIR_ATTEMPT_COUNT = 3;
 
 export function createPendingUnpair(
   state: RootState,
@@ -81,16 +82,28 @@ async function sendUnpairOverLan(
   const disconnect = () => transport.disconnect();
   subscriptions.add(disconnect);
   try {
-    const { connection } = await transport.connect();
-    await connection.sendEnvelope(envelope);
-    // `unpair` has no response. The companion closes the connection once it has read the message.
-    const { handshakeTimeoutMs, attemptTimeoutMs } = services.timeouts;
-    const closure = await waitWithTimeout(
-      services.clock,
-      connection.waitForClose(),
-      handshakeTimeoutMs + attemptTimeoutMs,
-    );
-    return closure !== null && subscriptions.has(disconnect);
+    // `unpair` has no response. A companion that has applied it closes the connection at once;
+    // one that stays silent on every attempt does not know this phone.
+    for (
+      let attemptIndex = 0;
+      attemptIndex < UNPAIR_ATTEMPT_COUNT;
+      attemptIndex += 1
+    ) {
+      const { connection } = await transport.connect();
+      await connection.sendEnvelope(envelope);
+      if (
+        await waitWithTimeout(
+          services.clock,
+          checkSuccess(connection.waitForClose()),
+          services.timeouts.attemptTimeoutMs,
+        )
+      ) {
+        break;
+      }
+      disconnect();
+    }
+    // `stopApp` also closes the connection, and removes the subscription.
+    return subscriptions.has(disconnect);
   } catch {
     return false;
   } finally {
@@ -118,7 +131,7 @@ function deliverUnpair(pendingUnpair: PendingUnpair): AsyncAppThunk {
 
 /** Retries the pending `unpair` messages while the app is in the foreground. */
 export function startUnpairDelivery(): AppThunk {
-  return (dispatch, getState, { services, subscriptions }) => {
+  return (dispatch, getState) => {
     const activeEnvelopeIds = new Set<string>();
 
     async function deliverIfIdle(pendingUnpair: PendingUnpair): Promise<void> {
@@ -130,19 +143,10 @@ export function startUnpairDelivery(): AppThunk {
       }
     }
 
-    const poller = new Poller(services.clock, async () => {
-      await Promise.all(getState().outbox.pendingUnpairs.map(deliverIfIdle));
-      return services.timeouts.lanStatusIntervalMs;
-    });
-    subscriptions.add(() => poller.setEnabled(false));
     dispatch(
-      observeState(
-        ({ app, outbox }) =>
-          app.isForeground ? outbox.pendingUnpairs.at(-1) : undefined,
-        newestUnpair => {
-          poller.setEnabled(false);
-          poller.setEnabled(newestUnpair !== undefined);
-        },
+      pollWhile(
+        ({ app, outbox }) => app.isForeground && outbox.pendingUnpairs.at(-1),
+        () => Promise.all(getState().outbox.pendingUnpairs.map(deliverIfIdle)),
       ),
     );
   };

@@ -81,10 +81,11 @@ function isInSubnet(
   return ipAddress?.startsWith(broadcastAddr.replace(/\d+$/, '')) ?? false;
 }
 
+/** Resolves null if the app moves to the background, where presence is not probed. */
 function sendAndAwaitOnline(
   device: Device,
   address: WakeAddress,
-): AsyncAppThunk<NoticeCode> {
+): AsyncAppThunk<NoticeCode | null> {
   return async (dispatch, getState, { services, linksByDeviceId }) => {
     const results = [await dispatch(sendFromPhone(address))];
     // On another Wi-Fi network the phone's send succeeds without reaching the computer.
@@ -104,10 +105,13 @@ function sendAndAwaitOnline(
     linksByDeviceId.get(device.id)?.monitor.restartProbes();
     const isAwake = await dispatch(
       waitForState(
-        state => selectIsOnline(state, device.id),
+        state => selectIsOnline(state, device.id) || !state.app.isForeground,
         services.timeouts.wakeTimeoutMs,
       ),
     );
+    if (!getState().app.isForeground) {
+      return null;
+    }
     return isAwake ? 'awake' : 'wakeTimedOut';
   };
 }
@@ -130,6 +134,8 @@ export function wakeDevice(deviceId: string): AsyncAppThunk {
       sendAndAwaitOnline(device, { macAddress, broadcastAddr }),
     );
     dispatch(connectionUpdated({ deviceId, changes: { isWaking: false } }));
-    dispatch(showDeviceNotice(deviceId, noticeCode));
+    if (noticeCode) {
+      dispatch(showDeviceNotice(deviceId, noticeCode));
+    }
   };
 }

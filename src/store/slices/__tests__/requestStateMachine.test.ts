@@ -17,6 +17,8 @@ test.each([
 test.each([
   ['sending', 'replyAcknowledged', 'approved'],
   ['waiting', 'denied', 'denied'],
+  ['waiting', 'deadlinePassed', 'expired'],
+  ['sending', 'deadlinePassed', 'failed'],
   ['authenticating', 'denied', 'denied'],
   ...PHASES.flatMap(phase =>
     ['expired', 'cancelled', 'failed'].map(type => [phase, type, type]),
