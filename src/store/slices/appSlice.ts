@@ -5,6 +5,7 @@ import type {
   PermissionStatus,
 } from '../../services/permissionService';
 import type { Notice } from '../../types/notice';
+import { signedIn } from './accountSlice';
 import { allDataDeleted, devicePaired } from './sharedActions';
 import { requestShown } from './sheetSlice';
 
@@ -76,7 +77,7 @@ export const appSlice = createSlice({
           app.notice = null;
         }
       })
-      .addMatcher(isAnyOf(devicePaired, allDataDeleted), app => {
+      .addMatcher(isAnyOf(devicePaired, signedIn, allDataDeleted), app => {
         app.notice = null;
       }),
 });
