@@ -2,6 +2,7 @@ import { NativeModules } from 'react-native';
 import type { AppServices } from '../../src/services/appServices';
 import { createNativeServices } from '../../src/services/native/createNativeServices';
 import { loadAuthPersistence } from '../../src/services/native/loadAuthPersistence';
+import { memoizeSuccess } from '../../src/utils/async';
 import { FIXED_CLOUD_PORTS, formatCloudAddress } from '../cloud/cloudAddress';
 import { getFakeLinkUrl } from '../fakes/createFakes';
 import { FakeBilling } from '../fakes/fakeBilling';
@@ -26,12 +27,12 @@ export function createPhoneDevServices(): AppServices {
     push: new FakePush(),
     getLinkUrl: getFakeLinkUrl,
 
-    async loadCloud() {
+    loadCloud: memoizeSuccess(async () => {
       const persistence = await loadAuthPersistence(nativeServices);
       const cloudModule = await import('../cloud/emulatorCloudService');
       return cloudModule.createEmulatorCloudService(getEmulatorAddress(), {
         persistence,
       });
-    },
+    }),
   };
 }
