@@ -1,4 +1,5 @@
 import { MAX_SSH_HOST_COUNT } from '@unlatch/protocol';
+import { isDeepStrictEqual } from 'node:util';
 import { CompanionError, createNotPairedError } from '../companionError';
 import { normalizeSshTarget, type SshTarget } from '../sshTarget';
 import type { Pairing } from '../state/companionState';
@@ -6,6 +7,7 @@ import {
   addLoginPassword,
   addPassword,
   findSshHost,
+  findUsableCredential,
   getSshCredentialId,
 } from './credentials';
 import type { CompanionContext } from './dependencies';
@@ -33,10 +35,18 @@ export class PasswordService {
 
   /** @throws CompanionError `notPaired`, `passwordRefused` or `stateWriteFailed`. */
   async setLoginPassword(user: string, password: string): Promise<void> {
-    const { crypto, logger } = this.context;
     // `passwd` calls this for every account, so an unpaired one skips the slow verification.
     this.getUserPairings(user);
     await this.assertLoginPassword(user, password);
+    this.storeLoginPassword(user, password);
+  }
+
+  /**
+   * Stores a `password` that the OS has accepted, for each of `user`'s phones.
+   * @throws CompanionError `notPaired` or `stateWriteFailed`.
+   */
+  storeLoginPassword(user: string, password: string): void {
+    const { crypto, logger } = this.context;
     this.repository.updatePairings(
       this.getUserPairings(user).map(pairing =>
         addLoginPassword(crypto, pairing, password),
@@ -100,12 +110,24 @@ export class PasswordService {
       return result;
     }
     const { platform } = this.context;
+    const verifiedCredentials = this.listLoginCredentials(user);
     const { isValid } = await platform.verifyPassword(user, result.password);
     if (isValid) {
       return result;
     }
-    this.markPasswordStale(user);
+    // A refusal takes seconds, in which `passwd` may have stored the new password.
+    if (
+      isDeepStrictEqual(this.listLoginCredentials(user), verifiedCredentials)
+    ) {
+      this.markPasswordStale(user);
+    }
     return { outcome: 'stalePassword' };
+  }
+
+  private listLoginCredentials(user: string) {
+    return this.repository
+      .listUserPairings(user)
+      .map(pairing => findUsableCredential(pairing, { kind: 'login' }));
   }
 
   private getUserPairings(user: string): Pairing[] {

@@ -1,8 +1,10 @@
 import {
   MemoryComputer,
+  PASSWORD,
   SSH_HOST,
   USER,
 } from '../../__tests__/support/memoryComputer';
+import { createDeferred } from '../../deferred';
 
 const SSH_UNLOCK = { kind: 'ssh', host: 'deploy@server.example.com' };
 
@@ -80,6 +82,30 @@ describe('login password', () => {
     passwords.markPasswordStale(USER);
     await passwords.setLoginPassword(USER, 'changed');
     expect(await readApprovedPassword()).toBe('changed');
+  });
+
+  test('pairing another phone updates the password of the first', async () => {
+    const session = await computer.startPairing({ password: 'changed' });
+    const secondPhone = computer.connectPhone();
+    await secondPhone.exchangeKeys(session.pairingCode);
+    session.confirmOnComputer();
+    await secondPhone.completePairing();
+    expect(await readApprovedPassword()).toBe('changed');
+  });
+
+  test('a refusal of the previous password does not disable a newly stored one', async () => {
+    const verification = createDeferred();
+    jest
+      .spyOn(computer.platform, 'verifyPassword')
+      .mockReturnValueOnce(verification.promise);
+    const verifiedResult = passwords.verifyUnlockResult(USER, {
+      outcome: 'approved',
+      password: PASSWORD,
+    });
+    await passwords.setLoginPassword(USER, 'changed');
+    verification.resolve({ isValid: false });
+    await verifiedResult;
+    expect(computer.getPairings()[0].isPasswordStale).toBe(false);
   });
 });
 

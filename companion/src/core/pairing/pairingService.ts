@@ -44,7 +44,7 @@ export class PairingService {
     return this.session;
   }
 
-  /** @throws CompanionError `passwordRefused`, which leaves an earlier session active. */
+  /** @throws CompanionError `passwordRefused` or `stateWriteFailed`; an earlier session stays active. */
   async startPairing(parameters: PairingParameters): Promise<PairingSession> {
     const { platform, logger } = this.context;
     const { user, password } = parameters;
@@ -55,7 +55,7 @@ export class PairingService {
     const session = new PairingSession(this.context, {
       ...parameters,
       computerName: truncateText(computerName, MAX_NAME_LENGTH),
-      savePairing: pairing => this.savePairing(pairing),
+      savePairing: pairing => this.savePairing(pairing, password),
     });
     this.setSession(session);
     logger.logEvent('pairingStarted', { user });
@@ -105,11 +105,16 @@ export class PairingService {
     this.context.logger.logEvent('unpaired', { user, phoneName, initiator });
   }
 
-  private savePairing(pairing: Pairing): void {
+  private savePairing(pairing: Pairing, password: string): void {
+    const { repository, passwords, unlocks } = this.services;
     const { phoneId, phoneName, user, mode } = pairing;
-    this.services.repository.addPairing(pairing);
+    // An outdated password of another phone would later disable the new phone's password too.
+    if (repository.listUserPairings(user).length > 0) {
+      passwords.storeLoginPassword(user, password);
+    }
+    repository.addPairing(pairing);
     // Requests of an earlier pairing of this phone use keys that no longer exist.
-    this.services.unlocks.cancelPhoneRequests(phoneId);
+    unlocks.cancelPhoneRequests(phoneId);
     this.context.logger.logEvent('paired', { user, phoneName, mode });
   }
 
