@@ -4,6 +4,7 @@ import {
   getErrorMessage,
   getSystemErrorCode,
 } from '../companion/src/companionError';
+import { checkCloudPrerequisites } from './cloud/prerequisites';
 import { DevStack } from './devStack';
 
 const DEFAULT_PREVIEW_PORT = 8090;
@@ -52,6 +53,8 @@ async function main(): Promise<void> {
     console.log(USAGE);
     return;
   }
+  checkCloudPrerequisites();
+
   const startup = new AbortController();
   const stopRequest = waitForStopSignal().then(() => {
     console.log('\nStopping.');

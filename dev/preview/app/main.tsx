@@ -10,6 +10,7 @@ import { gateTcpService, gateUdpService } from '../../fakes/networkGate';
 import { nobleCrypto } from '../../web/nobleCrypto';
 import { renderRoot } from '../../web/renderRoot';
 import { bridgedTcpService, bridgedUdpService } from './bridgedSockets';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 // The parent page owns the fakes, so that they outlive the app as a phone's OS does.
 const { fakes, cloudAddress } = window.parent.previewPhone;
@@ -29,7 +30,8 @@ const services: AppServices = {
   clock: systemClock,
   crypto: nobleCrypto,
   tcp: gateTcpService(bridgedTcpService, fakes.network),
-  timeouts: DEFAULT_APP_TIMEOUTS,
+  // The bridge shares its process with Metro, which blocks it during a rebuild.
+  timeouts: { ...DEFAULT_APP_TIMEOUTS, connectTimeoutMs: 15_000 },
   udp: gateUdpService(bridgedUdpService, fakes.network),
   QrScanner: createFakeQrScanner(fakes.camera),
   getLinkUrl: getFakeLinkUrl,
@@ -37,6 +39,7 @@ const services: AppServices = {
   onUncaughtError: listener => fakes.uncaughtErrors.subscribe(listener),
 };
 
+suppressClickAfterDrag();
 const root = renderRoot(<App services={services} />);
 window.addEventListener('error', ({ error }) =>
   fakes.uncaughtErrors.emit(error),

@@ -18,7 +18,7 @@ export function ComputerPanel({ computer, sendCommand }: ComputerProps) {
         {isPaired && (
           <>
             <Button
-              label="Pair again"
+              label="Run unlatch pair"
               icon="qrcode"
               variant="plain"
               onClick={() => sendCommand({ type: 'startPairing' })}

@@ -1,44 +1,15 @@
-import { formatPairingCode } from '@unlatch/protocol';
-import { memo, type ReactNode } from 'react';
-import { renderSVG } from 'uqr';
 import type { DevCompanionState } from '../../companion/devCompanionTypes';
 import type { PanelCommand } from '../previewProtocol';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { PairingScreen } from './PairingScreen';
 import { OUTCOME_LABELS, REQUEST_KINDS } from './requestLabels';
+import { ScreenLayout } from './ScreenLayout';
 
 export interface ComputerProps {
   computer: DevCompanionState;
   sendCommand(command: PanelCommand): void;
 }
-
-interface ScreenLayoutProps {
-  tone?: 'locked' | 'unlocked';
-  figure: ReactNode;
-  title: ReactNode;
-  detail: string;
-  children?: ReactNode;
-}
-
-function ScreenLayout(props: ScreenLayoutProps) {
-  return (
-    <div className="computer-screen" data-tone={props.tone}>
-      {props.figure}
-      <div>
-        <h3>{props.title}</h3>
-        <p>{props.detail}</p>
-        {props.children}
-      </div>
-    </div>
-  );
-}
-
-const QrCode = memo(({ text }: { text: string }) => (
-  <img
-    alt="Pairing QR code"
-    src={`data:image/svg+xml,${encodeURIComponent(renderSVG(text, { border: 3 }))}`}
-  />
-));
 
 function describeRequests(computer: DevCompanionState): string {
   const { lastRequest, pendingRequestCount, phones } = computer;
@@ -66,37 +37,13 @@ export function ComputerScreen({ computer, sendCommand }: ComputerProps) {
       </ScreenLayout>
     );
   }
-  if (pairing?.confirmationCode) {
-    return (
-      <ScreenLayout
-        figure={<Icon name="cellphone-link" />}
-        title={<code>{pairing.confirmationCode.replace(/^.../, '$& ')}</code>}
-        detail={`Does ${pairing.phoneName} show the same digits?`}
-      >
-        <Button
-          label="Confirm"
-          variant="primary"
-          onClick={() => sendCommand({ type: 'confirmPairing' })}
-        />
-        <Button
-          label="Reject"
-          onClick={() => sendCommand({ type: 'rejectPairing' })}
-        />
-      </ScreenLayout>
-    );
-  }
   if (pairing) {
     return (
-      <ScreenLayout
-        figure={<QrCode text={pairing.uri} />}
-        title={<code>{formatPairingCode(pairing.pairingCode)}</code>}
-        detail="Scan it with the app, or type the code."
-      >
-        <Button
-          label="Cancel"
-          onClick={() => sendCommand({ type: 'rejectPairing' })}
-        />
-      </ScreenLayout>
+      <PairingScreen
+        key={pairing.pairingCode}
+        pairing={pairing}
+        sendCommand={sendCommand}
+      />
     );
   }
   if (computer.phones.length === 0) {

@@ -25,6 +25,11 @@ export function PhoneFrame({ phone }: { phone: PreviewPhone }) {
         ) : (
           <HomeScreen phone={phone} />
         )}
+        {phone.toastMessage && (
+          <p className="toast" role="status">
+            {phone.toastMessage}
+          </p>
+        )}
         {phone.isPromptVisible && (
           <div className="biometric-prompt" role="dialog" aria-label="Face ID">
             <p>

@@ -6,7 +6,7 @@ function getPairingStep(
   { fakes }: PreviewPhone,
 ): string {
   if (pairing?.confirmationCode) {
-    return 'Compare the six digits, then confirm on the phone and on the computer.';
+    return 'Compare the six digits, then confirm on both screens.';
   }
   if (!fakes.billing.entitlement.active) {
     return 'Start the free trial on the phone. The purchase is simulated.';
@@ -19,7 +19,18 @@ function getPairingStep(
     : 'Click “Run unlatch pair” on the dev computer to show its QR code.';
 }
 
-function getRequestStep(phone: PreviewPhone): string {
+function getRequestStep(
+  { phones }: DevCompanionState,
+  phone: PreviewPhone,
+): string {
+  const { network } = phone.fakes;
+  const usesCloud = phones.some(({ mode }) => mode === 'cloud');
+  const isReachable = usesCloud
+    ? network.type !== 'none'
+    : network.hasLocalNetwork;
+  if (!isReachable) {
+    return 'The request can’t reach the phone. Set Network to “Same Wi-Fi”.';
+  }
   if (phone.isAppOpen) {
     return 'Tap Approve on the phone.';
   }
@@ -36,11 +47,14 @@ export function getNextStep(
   if (!computer.isRunning) {
     return 'The computer is off. Open it on the phone and tap Wake.';
   }
-  if (computer.pairing || computer.phones.length === 0) {
+  const isPaired =
+    computer.phones.length > 0 &&
+    phone.fakes.surfaces.snapshot?.devices.length !== 0;
+  if (computer.pairing || !isPaired) {
     return getPairingStep(computer, phone);
   }
   if (computer.pendingRequestCount > 0) {
-    return getRequestStep(phone);
+    return getRequestStep(computer, phone);
   }
   if (computer.isLocked) {
     return 'The computer is still locked. Click “Lock screen” to ask the phone again.';

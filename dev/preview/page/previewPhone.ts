@@ -8,6 +8,7 @@ import type { ServerEvent, ServerState } from '../previewProtocol';
 
 const BIOMETRIC_PROMPT_DURATION_MS = 900;
 const SCAN_INTERVAL_MS = 1_500;
+const TOAST_DURATION_MS = 3_000;
 
 export type CameraTarget = 'computer' | 'foreignCode' | 'nothing';
 
@@ -27,13 +28,24 @@ export class PreviewPhone {
   cameraTarget: CameraTarget = 'computer';
   /** The request of the notification on screen. */
   notificationReqId: string | null = null;
+  /** Describes a system screen that the preview does not simulate. */
+  toastMessage: string | null = null;
+  private toastTimer?: number;
   private pairingUri: string | null = null;
 
   constructor(initialState: ServerState) {
     this.cloudAddress = initialState.cloudAddress;
-    this.fakes.phone.phoneName = 'Preview phone';
-    this.fakes.phone.languageTags = [...navigator.languages];
-    this.fakes.keychain.promptOutcome = () => this.showBiometricPrompt();
+    const { billing, keychain, phone } = this.fakes;
+    phone.phoneName = 'Preview phone';
+    phone.languageTags = [...navigator.languages];
+    phone.openUrl = async url => this.showToast(`A real phone opens ${url}`);
+    phone.shareText = async () =>
+      this.showToast('A real phone opens its share sheet.');
+    phone.openSystemSettings = async () =>
+      this.showToast('A real phone opens its settings.');
+    billing.openSubscriptionManagement = async () =>
+      this.showToast('A real phone opens its store.');
+    keychain.promptOutcome = () => this.showBiometricPrompt();
     this.applyServerState(initialState);
     setInterval(() => this.scanCameraTarget(), SCAN_INTERVAL_MS);
   }
@@ -88,6 +100,14 @@ export class PreviewPhone {
     if (text !== null) {
       this.fakes.camera.emitScan(text);
     }
+  }
+
+  private showToast(message: string): void {
+    this.toastMessage = message;
+    window.clearTimeout(this.toastTimer);
+    this.toastTimer = window.setTimeout(() => {
+      this.toastMessage = null;
+    }, TOAST_DURATION_MS);
   }
 
   private async showBiometricPrompt(): Promise<BiometricOutcome> {

@@ -16,7 +16,7 @@ export const REQUEST_KINDS: Record<
 };
 
 export const OUTCOME_LABELS: Record<UnlockOutcome, string> = {
-  approved: 'approved, and the stored password was decrypted',
+  approved: 'approved on the phone',
   denied: 'denied on the phone',
   cancelled: 'cancelled',
   expired: 'expired',

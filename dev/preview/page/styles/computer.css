@@ -3,8 +3,8 @@
   display: flex;
   align-items: center;
   gap: 24px;
-  min-height: 188px;
-  padding: 14px 20px;
+  min-height: 168px;
+  padding: 12px 20px;
   border-radius: 12px;
   background: linear-gradient(140deg, #15171d, #2a2e3a);
   color: #ffffff;
@@ -27,8 +27,8 @@
 }
 
 .computer-screen > img {
-  width: 160px;
-  height: 160px;
+  width: 144px;
+  height: 144px;
   border-radius: 8px;
 }
 

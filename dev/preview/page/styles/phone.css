@@ -43,7 +43,9 @@
   background: light-dark(#ffffff, #000000);
 }
 
-.phone-screen > * {
+.phone-screen iframe,
+.biometric-prompt,
+.home-screen {
   position: absolute;
   width: 100%;
   height: 100%;
@@ -63,7 +65,7 @@
   width: 152px;
   height: 152px;
   border-radius: 28px;
-  background: rgb(20 20 22 / 94%);
+  background: #0b0b0f;
   box-shadow: 0 10px 40px rgb(0 0 0 / 35%);
   color: #ffffff;
   font-size: 16px;
@@ -149,6 +151,19 @@
 .notification strong {
   display: block;
   font-weight: 600;
+}
+
+.toast {
+  position: absolute;
+  inset: 12px 12px auto;
+  padding: 14px 16px;
+  border-radius: 14px;
+  background: #2c2c2e;
+  color: #ffffff;
+  font-weight: 500;
+  text-align: center;
+  pointer-events: none;
+  animation: appear 0.2s ease-out;
 }
 
 @media (prefers-reduced-motion: no-preference) {
