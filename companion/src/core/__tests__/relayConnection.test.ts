@@ -100,6 +100,16 @@ describe('requests', () => {
     expect(relay.link.frames).toEqual(phone.link.frames);
   });
 
+  test('a request that was pending during a switch to Cloud is cancelled on the relay', async () => {
+    const phone = await computer.pairPhone();
+    const unlock = computer.requestUnlock();
+    await phone.readMessage();
+    await configureMode(phone, 'cloud');
+    relay.setOnline(true);
+    unlock.cancel();
+    expect(relay.link.frames.at(-1).state).toBe('cancelled');
+  });
+
   test("a Wi-Fi phone's request does not use an open relay", async () => {
     const cloudPhone = await computer.pairCloudPhone();
     await computer.pairPhone();

@@ -28,7 +28,7 @@ export class PhoneRequest {
   readonly nonce: string;
   readonly phoneId: string;
   private readonly keyPair: KeyPair;
-  private lastEnvelope: Envelope | null = null;
+  private readonly sentEnvelopes = new Map<Transport, Envelope>();
 
   constructor(
     private readonly context: CompanionContext,
@@ -63,18 +63,16 @@ export class PhoneRequest {
       },
       this.reqId,
     );
-    this.lastEnvelope = envelope;
     for (const transport of transports) {
+      this.sentEnvelopes.set(transport, envelope);
       transport.sendUnlockRequest(envelope);
     }
   }
 
-  sendCancellation(transports: readonly Transport[]): void {
-    if (this.lastEnvelope === null) {
-      return;
-    }
-    for (const transport of transports) {
-      transport.cancelUnlockRequest(this.lastEnvelope);
+  /** Uses each transport that carried the request, whatever the phone's current `mode` is. */
+  sendCancellation(): void {
+    for (const [transport, envelope] of this.sentEnvelopes) {
+      transport.cancelUnlockRequest(envelope);
     }
   }
 

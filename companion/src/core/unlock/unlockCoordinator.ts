@@ -119,7 +119,7 @@ export class UnlockCoordinator {
         this.removeRequest(request, result);
       } else {
         this.removeRequest(request, { outcome: 'cancelled' });
-        request.sendCancellation(this.listTransports(request.pairing));
+        request.sendCancellation();
       }
     }
     this.context.logger.logEvent('unlockEnded', {
@@ -137,7 +137,7 @@ export class UnlockCoordinator {
 
   cancelPhoneRequests(phoneId: string): void {
     for (const request of this.listPhoneRequests(phoneId)) {
-      request.sendCancellation(this.listTransports(request.pairing));
+      request.sendCancellation();
       this.endRequest(request, { outcome: 'cancelled' });
     }
   }
