@@ -38,7 +38,7 @@ function buildBundle(platform: string): BundleSummary {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
