@@ -1,4 +1,5 @@
 import type { Clock, CryptoPrimitives, Timeouts } from '@unlatch/protocol';
+import { isDeepStrictEqual } from 'node:util';
 import { getErrorMessage } from './companionError';
 import { Companion } from './core/companion';
 import { DEFAULT_FLOOD_LIMITS, type FloodLimits } from './core/dependencies';
@@ -31,6 +32,8 @@ export interface Daemon {
   companion: Companion;
   lanPort: number;
   stop(): Promise<void>;
+  /** Writes `error` and all queued entries to the log before it returns. */
+  logFatalError(error: unknown): void;
 }
 
 type Cleanup = () => void | Promise<void>;
@@ -43,15 +46,15 @@ function reportPairedUsers(
   { repository, events, dependencies }: Companion,
   listener: LocalListener,
 ): () => Promise<void> {
-  let reportedUsersJson = '';
+  let reportedUsers: string[] | null = null;
   let lastReport = Promise.resolve();
 
   function reportChange(): void {
     const users = repository.listUsers();
-    if (JSON.stringify(users) === reportedUsersJson) {
+    if (isDeepStrictEqual(users, reportedUsers)) {
       return;
     }
-    reportedUsersJson = JSON.stringify(users);
+    reportedUsers = users;
     lastReport = lastReport
       .then(() => listener.setPairedUsers(users))
       .catch(error =>
@@ -136,12 +139,17 @@ export async function startDaemon(
     }
   }
 
+  function logFatalError(error: unknown): void {
+    logger.logEvent('daemonFailed', { error: getErrorMessage(error) });
+    logger.flushSync();
+  }
+
   try {
     const companion = await startComponents(dependencies, logger, cleanups);
     const { lanPort } = companion.dependencies;
-    return { companion, lanPort, stop: runCleanups };
+    return { companion, lanPort, stop: runCleanups, logFatalError };
   } catch (error) {
-    logger.logEvent('daemonFailed', { error: getErrorMessage(error) });
+    logFatalError(error);
     await runCleanups();
     throw error;
   }

@@ -101,6 +101,15 @@ describe('mDNS', () => {
     expect(daemon.getState().isRunning).toBe(false);
   });
 
+  test('a failed shutdown still releases the state directory', async () => {
+    const advertiser = { close: () => Promise.reject(new Error('ENETDOWN')) };
+    const daemon = await startTestDaemon({
+      network: { startAdvertiser: async () => advertiser },
+    });
+    await daemon.restart();
+    expect(daemon.getState().isRunning).toBe(true);
+  });
+
   test('a failure is reported in the status instead of stopping the daemon', async () => {
     const startAdvertiser = () => Promise.reject(new Error('EADDRINUSE'));
     const daemon = await startTestDaemon({ network: { startAdvertiser } });

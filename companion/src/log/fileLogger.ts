@@ -1,4 +1,5 @@
 import type { Clock } from '@unlatch/protocol';
+import { appendFileSync } from 'node:fs';
 import { appendFile, rename, stat } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
 import { getErrorMessage } from '../companionError';
@@ -10,6 +11,7 @@ export const MAX_LOG_FILE_BYTES = 512 * 1024;
 const MAX_QUEUED_ENTRY_COUNT = 1000;
 const MAX_VALUE_LENGTH = 300;
 const WRITE_DELAY_MS = 20;
+const FILE_OPTIONS = { mode: 0o600 };
 
 interface LogEntry {
   epochMs: number;
@@ -58,10 +60,24 @@ export class FileLogger implements Logger {
     await this.activeWrite;
   }
 
+  /** For a process that exits before the next turn of the event loop. */
+  flushSync(): void {
+    const { currentPath } = getLogFilePaths(this.stateDirectory);
+    try {
+      appendFileSync(currentPath, this.dequeueText(), FILE_OPTIONS);
+    } catch (error) {
+      this.reportError(error);
+    }
+  }
+
+  private dequeueText(): string {
+    return this.queuedEntries.splice(0).map(formatEntry).join('');
+  }
+
   private async writeQueuedEntries(): Promise<void> {
     await setTimeout(WRITE_DELAY_MS);
     while (this.queuedEntries.length > 0) {
-      const text = this.queuedEntries.splice(0).map(formatEntry).join('');
+      const text = this.dequeueText();
       await this.appendText(text).catch(error => this.reportError(error));
     }
     this.activeWrite = null;
@@ -69,7 +85,7 @@ export class FileLogger implements Logger {
 
   private async appendText(text: string): Promise<void> {
     const { currentPath, previousPath } = getLogFilePaths(this.stateDirectory);
-    await appendFile(currentPath, text, { mode: 0o600 });
+    await appendFile(currentPath, text, FILE_OPTIONS);
     if ((await stat(currentPath)).size > MAX_LOG_FILE_BYTES) {
       await rename(currentPath, previousPath);
     }

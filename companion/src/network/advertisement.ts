@@ -13,12 +13,14 @@ export class Advertisement {
   private pairingId: string | null = null;
   private isClosed = false;
 
-  constructor(network: Network, options: AdvertiserOptions, logger: Logger) {
-    this.startAdvertiser(network, options).catch(error => {
-      const reason = getErrorMessage(error);
-      this.status = { state: 'failed', reason };
-      logger.logEvent('mdnsFailed', { error: reason });
-    });
+  constructor(
+    network: Network,
+    options: AdvertiserOptions,
+    private readonly logger: Logger,
+  ) {
+    this.startAdvertiser(network, options).catch(error =>
+      this.reportFailure(error),
+    );
   }
 
   getStatus(): AdvertisementStatus {
@@ -30,12 +32,18 @@ export class Advertisement {
     this.advertiser?.setPairingId(pairingId);
   }
 
-  /** Does not wait for a start in progress, because probing can retry indefinitely. */
+  /** Never rejects. Does not wait for a start in progress, because probing can retry indefinitely. */
   async close(): Promise<void> {
     this.isClosed = true;
     const { advertiser } = this;
     this.advertiser = null;
-    await advertiser?.close();
+    await advertiser?.close().catch(error => this.reportFailure(error));
+  }
+
+  private reportFailure(error: unknown): void {
+    const reason = getErrorMessage(error);
+    this.status = { state: 'failed', reason };
+    this.logger.logEvent('mdnsFailed', { error: reason });
   }
 
   private async startAdvertiser(network: Network, options: AdvertiserOptions) {

@@ -1,5 +1,12 @@
 import type { CryptoPrimitives } from '@unlatch/protocol';
-import { readFileSync, renameSync, writeFileSync } from 'node:fs';
+import {
+  closeSync,
+  fsyncSync,
+  openSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import * as z from 'zod';
 import {
@@ -72,6 +79,20 @@ export function readStateFile(stateDirectory: string): CompanionState | null {
   return parseState(filePath, text);
 }
 
+/** Makes a rename in `directory` survive a power loss. */
+function flushDirectory(directory: string): void {
+  let descriptor: number | undefined;
+  try {
+    descriptor = openSync(directory, 'r');
+    fsyncSync(descriptor);
+  } catch {
+    // Windows and some file systems cannot flush a directory. The rename has still succeeded.
+  }
+  if (descriptor !== undefined) {
+    closeSync(descriptor);
+  }
+}
+
 function writeStateFile(stateDirectory: string, state: CompanionState): void {
   const filePath = getStateFilePath(stateDirectory);
   const temporaryPath = `${filePath}.tmp`;
@@ -86,6 +107,7 @@ function writeStateFile(stateDirectory: string, state: CompanionState): void {
       `${filePath} could not be saved, so nothing was changed: ${getErrorMessage(error)}.`,
     );
   }
+  flushDirectory(stateDirectory);
 }
 
 /** Creates the state file if there is none. Never replaces a file that it cannot read. */

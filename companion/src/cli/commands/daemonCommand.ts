@@ -28,6 +28,8 @@ export async function runDaemonCommand(
     port,
     onShutdownRequest,
   });
+  // The process still exits, and the service manager restarts it.
+  process.on('uncaughtExceptionMonitor', daemon.logFatalError);
   console.error(`Unlatch is listening on port ${daemon.lanPort}.`);
 
   await shutdownRequest.promise;
