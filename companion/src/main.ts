@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import type { DaemonConnectivity } from './cli/cliContext';
 import { createProgram } from './cli/program';
-import { runProgram } from './cli/runProgram';
+import { runCommandLine } from './cli/runCommandLine';
 import { createLinuxPlatform } from './platform/linux/linuxPlatform';
 import { createMacosPlatform } from './platform/macos/macosPlatform';
 import type { Platform } from './platform/platform';
@@ -34,6 +34,6 @@ async function loadConnectivity(): Promise<DaemonConnectivity> {
   };
 }
 
-void runProgram(
+void runCommandLine(
   createProgram({ platform: createPlatform(), loadConnectivity }),
 );

@@ -1,7 +1,7 @@
 /** The `unlatch` CLI on the fake platform and the loopback network. */
 import type { DaemonConnectivity } from '../../companion/src/cli/cliContext';
 import { createProgram } from '../../companion/src/cli/program';
-import { runProgram } from '../../companion/src/cli/runProgram';
+import { runCommandLine } from '../../companion/src/cli/runCommandLine';
 import { FakePlatform } from './fakePlatform';
 import { loopbackNetwork } from './loopbackNetwork';
 
@@ -26,4 +26,6 @@ async function loadConnectivity(): Promise<DaemonConnectivity> {
   };
 }
 
-void runProgram(program);
+// npm runs a script in the package root, but a relative --state-dir starts where npm was invoked.
+process.chdir(process.env.INIT_CWD ?? '.');
+void runCommandLine(program);

@@ -11,12 +11,20 @@ const MAX_LOG_LINE_COUNT = 1_000_000;
 
 function createIntegerParser(min: number, max: number) {
   return (text: string): number => {
-    const value = /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
-    if (!(value >= min && value <= max)) {
+    const value = Number(text);
+    if (!/^\d+$/.test(text.trim()) || value < min || value > max) {
       throw new InvalidArgumentError(`Use a number from ${min} to ${max}.`);
     }
     return value;
   };
+}
+
+function parseDirectory(text: string): string {
+  // An unset shell variable must not select the working directory.
+  if (text === '') {
+    throw new InvalidArgumentError('Give the path of a directory.');
+  }
+  return path.resolve(text);
 }
 
 function parseKind(text: string): string {
@@ -37,6 +45,7 @@ export function createProgram(dependencies: CliDependencies): Command {
     .option(
       '--state-dir <directory>',
       'where pairings and the log are stored',
+      parseDirectory,
       dependencies.platform.defaultStateDirectory,
     )
     .option('--user <name>', 'act for this account instead of your own')
@@ -50,7 +59,7 @@ export function createProgram(dependencies: CliDependencies): Command {
     }>();
     return {
       ...dependencies,
-      stateDirectory: path.resolve(stateDir),
+      stateDirectory: stateDir,
       typedUser: user,
     };
   }
@@ -85,11 +94,12 @@ export function createProgram(dependencies: CliDependencies): Command {
   program
     .command('unpair')
     .description('remove a phone and the passwords stored for it')
-    .argument('[phone]', 'its name or ID; optional if only one is paired')
+    .argument('[phone...]', 'its name or ID; optional if only one is paired')
     .option('--all', 'remove every phone of the account')
-    .action(async (phone: string | undefined, options: { all?: boolean }) => {
+    .action(async (words: string[], options: { all?: boolean }) => {
+      const nameOrId = words.length > 0 ? words.join(' ') : undefined;
       const { runUnpairCommand } = await import('./commands/unpairCommand');
-      await runUnpairCommand(getContext(), phone, options.all ?? false);
+      await runUnpairCommand(getContext(), nameOrId, options.all ?? false);
     });
 
   program
@@ -160,5 +170,8 @@ export function createProgram(dependencies: CliDependencies): Command {
       await runLogsCommand(getContext(), options.lines);
     });
 
-  return program;
+  // Set last, so that the commands do not inherit it.
+  return program.showHelpAfterError(
+    'Write the command first, then its options. "unlatch --help" lists the commands.',
+  );
 }

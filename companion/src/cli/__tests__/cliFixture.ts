@@ -65,7 +65,7 @@ class CliProcess {
 export function startCli(
   stateDirectory,
   cliArguments,
-  { input = '', fileSizeLimit = 'unlimited' } = {},
+  { input = '', fileSizeLimit = 'unlimited', env = {} } = {},
 ) {
   const child = spawn(
     'sh',
@@ -78,7 +78,7 @@ export function startCli(
       '--state-dir',
       stateDirectory,
     ],
-    { env: { ...process.env, SUDO_USER: 'testuser' } },
+    { env: { ...process.env, SUDO_USER: 'testuser', ...env } },
   );
   child.stdin.on('error', () => {}).write(input);
   return new CliProcess(child);

@@ -91,6 +91,11 @@ describe('unpair', () => {
       expect(listPhoneNames()).toEqual(['Test phone']);
     });
 
+    test('a name of several words needs no quotes', async () => {
+      await runCommand(['unpair', 'Test', 'phone']);
+      expect(listPhoneNames()).toEqual(['Owner’s phone']);
+    });
+
     test('an id prefix matches', async () => {
       await runCommand(['unpair', phone.phoneId.slice(0, 8)]);
       expect(listPhoneNames()).toEqual(['Owner’s phone']);

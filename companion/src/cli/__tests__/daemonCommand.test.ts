@@ -1,4 +1,5 @@
 import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import {
   createTemporaryDirectory,
   reconnectPhone,
@@ -60,6 +61,47 @@ test('a short write, as on a full disk, leaves the state file intact', async () 
   await expectExit(cli.waitForExit(), 7, 'could not be saved');
   expect(await readStateText()).toBe(expectedText);
 });
+
+test('an uncaught exception is in the log after the daemon has exited', async () => {
+  const preloadPath = path.join(await createTemporaryDirectory(), 'throw.cjs');
+  await writeFile(
+    preloadPath,
+    "process.on('SIGHUP', () => { throw new Error('injected error'); });",
+  );
+  const { daemon } = await startDaemonProcess({
+    env: { NODE_OPTIONS: `--require "${preloadPath}"` },
+  });
+  await daemon.sendSignal('SIGHUP');
+  await expectExit(
+    runCli(stateDirectory, ['logs']),
+    0,
+    'daemonFailed error="injected error"',
+  );
+});
+
+test('a state directory may be longer than a socket address', async () => {
+  stateDirectory = path.join(stateDirectory, 'x'.repeat(200));
+  await startDaemonProcess();
+  await expectExit(runCli(stateDirectory, ['phones']), 0, 'No phone is paired');
+});
+
+test('under npm, a relative state directory starts where npm was invoked', async () => {
+  const daemon = startCli(path.basename(stateDirectory), DAEMON, {
+    env: { INIT_CWD: path.dirname(stateDirectory) },
+  });
+  await daemon.waitForOutput(/(listening)/);
+  await expectExit(runCli(stateDirectory, ['phones']), 0, 'No phone is paired');
+});
+
+test('an empty state directory argument exits with 2', () =>
+  expectExit(runCli('', DAEMON), 2, 'Give the path of a directory'));
+
+test('an option before its command exits with the expected order', () =>
+  expectExit(
+    runCli(stateDirectory, ['--port', '0', 'daemon']),
+    2,
+    'Write the command first',
+  ));
 
 test('a second daemon on the same state directory exits with 8', async () => {
   await startDaemonProcess();

@@ -34,7 +34,10 @@ export async function runTestCommand(
   if (options.host !== undefined && kind !== 'ssh') {
     throw new CompanionError('invalidInput', '--host is only for --kind ssh.');
   }
-  const host = options.host && normalizeSshTarget(parseSshTarget(options.host));
+  const host =
+    options.host === undefined
+      ? undefined
+      : normalizeSshTarget(parseSshTarget(options.host));
   const user = await context.platform.resolveUser(context.typedUser);
   await assertPaired(context, user);
   const request = { type: 'test', kind, user, host } as const;

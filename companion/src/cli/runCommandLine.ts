@@ -20,7 +20,7 @@ function reportError(error: unknown): number {
 }
 
 /** Runs the command in `process.argv` and sets `process.exitCode`. */
-export async function runProgram(program: Command): Promise<void> {
+export async function runCommandLine(program: Command): Promise<void> {
   try {
     await program.parseAsync();
   } catch (error) {
