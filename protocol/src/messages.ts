@@ -42,7 +42,8 @@ export const sshHostConfigSchema = z.object({
   user: nameSchema,
 });
 
-function defineMessage<Type extends string, Shape extends z.ZodRawShape>(
+/** Returns the schema of one member of a union that is discriminated by `type`. */
+export function defineMessage<Type extends string, Shape extends z.ZodRawShape>(
   type: Type,
   shape: Shape,
 ) {

@@ -1,5 +1,6 @@
 import {
   connectionModeSchema,
+  defineMessage,
   hexIdSchema,
   nameSchema,
   requestKindSchema,
@@ -27,13 +28,6 @@ const unlockFields = {
   command: z.string().optional(),
   remoteHost: z.string().optional(),
 };
-
-function defineMessage<Type extends string, Shape extends z.ZodRawShape>(
-  type: Type,
-  shape: Shape,
-) {
-  return z.object({ type: z.literal(type), ...shape });
-}
 
 /** docs/local-socket.md describes each message. */
 export const localRequestSchema = z.discriminatedUnion('type', [
