@@ -7,6 +7,16 @@ const char *get_string_item(pam_handle_t *pamh, int item_type) {
   return pam_get_item(pamh, item_type, &item) == PAM_SUCCESS && item != NULL ? item : "";
 }
 
+/* A macOS dialog sets the item itself, and OpenPAM's pam_get_authtok would prompt again. */
+bool collect_password(pam_handle_t *pamh) {
+  const void *item = NULL;
+  if (pam_get_item(pamh, PAM_AUTHTOK, &item) == PAM_SUCCESS && item != NULL) {
+    return true;
+  }
+  const char *password = NULL;
+  return pam_get_authtok(pamh, PAM_AUTHTOK, &password, NULL) == PAM_SUCCESS;
+}
+
 void set_handle_flag(pam_handle_t *pamh, const char *name, bool is_set) {
   static char marker;
   pam_set_data(pamh, name, is_set ? &marker : NULL, NULL);

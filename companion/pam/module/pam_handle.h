@@ -15,6 +15,9 @@
 /* Returns an empty string if the item is not set. */
 const char *get_string_item(pam_handle_t *pamh, int item_type);
 
+/* Prompts for PAM_AUTHTOK unless it is set. False if the conversation failed. */
+bool collect_password(pam_handle_t *pamh);
+
 /* A flag lasts until pam_end, across the module's lines and across authentication attempts. */
 void set_handle_flag(pam_handle_t *pamh, const char *name, bool is_set);
 bool has_handle_flag(pam_handle_t *pamh, const char *name);

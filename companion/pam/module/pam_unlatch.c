@@ -10,8 +10,8 @@
 
 #define EXPORT __attribute__((visibility("default")))
 
-/* The statuses of the `request` line, which never authenticates. Each has its own control action.
- */
+/* The statuses of the `request` line, on which its control field acts. */
+#define STATUS_PASSWORD_VERIFIED PAM_SUCCESS
 #define STATUS_VERIFY_SUPPLIED_PASSWORD PAM_CRED_INSUFFICIENT
 #define STATUS_END_ATTEMPT PAM_AUTH_ERR
 #define STATUS_NO_SUPPLIED_PASSWORD PAM_AUTHINFO_UNAVAIL
@@ -27,13 +27,18 @@ static int request_approval(pam_handle_t *pamh, const struct service_policy *pol
   set_handle_flag(pamh, FLAG_PASSWORD_SUPPLIED, result == UNLOCK_PASSWORD_SUPPLIED);
   set_handle_flag(pamh, FLAG_PASSWORD_VERIFIED, result == UNLOCK_VERIFIED);
 
+  if (result == UNLOCK_VERIFIED) {
+    return STATUS_PASSWORD_VERIFIED;
+  }
+  if (result == UNLOCK_PASSWORD_SUPPLIED) {
+    return STATUS_VERIFY_SUPPLIED_PASSWORD;
+  }
   if (result == UNLOCK_NOT_APPROVED && policy->trigger == TRIGGER_EMPTY_PASSWORD) {
     /* The OS would count the empty password towards an account lockout. */
     pam_set_item(pamh, PAM_AUTHTOK, NULL);
     return STATUS_END_ATTEMPT;
   }
-  return result == UNLOCK_PASSWORD_SUPPLIED ? STATUS_VERIFY_SUPPLIED_PASSWORD
-                                            : STATUS_NO_SUPPLIED_PASSWORD;
+  return STATUS_NO_SUPPLIED_PASSWORD;
 }
 
 static int run_request_line(pam_handle_t *pamh) {
@@ -55,8 +60,7 @@ static int run_request_line(pam_handle_t *pamh) {
   }
 
   if (policy.trigger == TRIGGER_EMPTY_PASSWORD) {
-    const char *typed_password = NULL;
-    if (pam_get_authtok(pamh, PAM_AUTHTOK, &typed_password, NULL) != PAM_SUCCESS) {
+    if (!collect_password(pamh)) {
       return STATUS_END_ATTEMPT;
     }
   } else if (has_handle_flag(pamh, FLAG_UNLOCK_ATTEMPTED)) {
@@ -69,6 +73,7 @@ static int run_request_line(pam_handle_t *pamh) {
                            : request_approval(pamh, &policy, sudo.command);
 }
 
+/* Repeats a verdict, because pam-auth-update allows the `request` line only one jump. */
 static int run_finish_line(pam_handle_t *pamh) {
   if (has_handle_flag(pamh, FLAG_PASSWORD_SUPPLIED)) {
     /* The preceding line has rejected the password. Without the item, the next module prompts. */
@@ -77,7 +82,7 @@ static int run_finish_line(pam_handle_t *pamh) {
     pam_info(pamh, "%s",
              "Your password has changed. Type it now, then run \"sudo unlatch set-password\".");
   }
-  return has_handle_flag(pamh, FLAG_PASSWORD_VERIFIED) ? PAM_SUCCESS : PAM_AUTHINFO_UNAVAIL;
+  return has_handle_flag(pamh, FLAG_PASSWORD_VERIFIED) ? PAM_SUCCESS : PAM_AUTH_ERR;
 }
 
 /* A locker uses one handle for many attempts, and an approval is valid for only one of them. */
