@@ -10,9 +10,11 @@ export async function waitUntil(
 ): Promise<void> {
   const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
   let lastError: unknown = new Error(
-    `${check} is still false after ${WAIT_TIMEOUT_MS} ms`,
+    `check still returns false after ${WAIT_TIMEOUT_MS} ms`,
   );
-  do {
+  let isLastAttempt = false;
+  while (!isLastAttempt) {
+    isLastAttempt = Date.now() >= deadlineMs;
     try {
       if ((await check()) !== false) {
         return;
@@ -21,6 +23,6 @@ export async function waitUntil(
       lastError = error;
     }
     await sleep(POLL_INTERVAL_MS);
-  } while (Date.now() < deadlineMs);
+  }
   throw lastError;
 }

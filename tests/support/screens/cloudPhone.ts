@@ -5,6 +5,7 @@ import { stopApp } from '../../../src/store/thunks/lifecycleThunks';
 import { startCloudPair } from '../cloud/cloudApp';
 import { createTestEmail, waitForSignInCode } from '../cloud/emulators';
 import { openCloudService } from '../cloud/endpoints';
+import '../dropStaleConnections';
 import { createTestServices } from '../testServices';
 import { fillField, pressButton } from './controls';
 import { findDeviceCard } from './flows';
