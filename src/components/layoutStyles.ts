@@ -25,6 +25,6 @@ export const layoutStyles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: SPACING.section,
+    columnGap: SPACING.card,
   },
 });
