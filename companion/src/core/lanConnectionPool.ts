@@ -10,7 +10,10 @@ export const MAX_ANONYMOUS_CONNECTIONS_PER_ADDRESS = 32;
 export const MAX_CONNECTIONS_PER_PHONE = 8;
 
 /** `connections` is ordered from oldest to newest. */
-function closeOldest(connections: LanConnection[], maxCount: number): void {
+function closeOldestConnections(
+  connections: LanConnection[],
+  maxCount: number,
+): void {
   for (const connection of connections.slice(0, -maxCount)) {
     connection.close();
   }
@@ -41,7 +44,10 @@ export class LanConnectionPool {
 
   authenticateConnection(connection: LanConnection, phoneId: string): void {
     connection.markAuthenticated(phoneId);
-    closeOldest(this.listPhoneConnections(phoneId), MAX_CONNECTIONS_PER_PHONE);
+    closeOldestConnections(
+      this.listPhoneConnections(phoneId),
+      MAX_CONNECTIONS_PER_PHONE,
+    );
     this.context.events.emit('connectionChange');
   }
 
@@ -62,20 +68,20 @@ export class LanConnectionPool {
       connection => connection.phoneId === null,
     );
     // Pairing connections are a group of their own, so that idle ones cannot displace them.
-    closeOldest(
+    closeOldestConnections(
       anonymousConnections.filter(connection => connection.isPairing),
       MAX_ANONYMOUS_CONNECTION_COUNT,
     );
     const idleConnections = anonymousConnections.filter(
       connection => !connection.isPairing,
     );
-    closeOldest(
+    closeOldestConnections(
       idleConnections.filter(
         connection => connection.remoteAddress === remoteAddress,
       ),
       MAX_ANONYMOUS_CONNECTIONS_PER_ADDRESS,
     );
-    closeOldest(idleConnections, MAX_ANONYMOUS_CONNECTION_COUNT);
+    closeOldestConnections(idleConnections, MAX_ANONYMOUS_CONNECTION_COUNT);
   }
 
   private removeConnection(connection: LanConnection): void {

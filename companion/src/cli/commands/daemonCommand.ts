@@ -3,6 +3,7 @@ import { Console } from 'node:console';
 import { startDaemon } from '../../daemon';
 import { createDeferred } from '../../deferred';
 import { nodeCrypto } from '../../nodeCrypto';
+import { warmUpUnlockPath } from '../../warmUp';
 import type { CliContext } from '../cliContext';
 
 /** Uses neither standard input nor standard output, which carry the local clients on Windows. */
@@ -30,6 +31,7 @@ export async function runDaemonCommand(
   });
   // The process still exits, and the service manager restarts it.
   process.on('uncaughtExceptionMonitor', daemon.logFatalError);
+  warmUpUnlockPath(nodeCrypto);
   console.error(`Unlatch is listening on port ${daemon.lanPort}.`);
 
   await shutdownRequest.promise;

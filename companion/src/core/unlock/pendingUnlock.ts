@@ -11,30 +11,26 @@ export interface UnlockParameters extends CredentialQuery {
   isCooldownExempt?: boolean;
 }
 
-interface PendingUnlockListener {
-  onExpiry(): void;
-  onResult(result: UnlockResult): void;
-}
-
 /** The deadline and the result of one unlock, which all of its phone requests share. */
 export class PendingUnlock {
   /** Wall-clock time, for the wire only. The deadline itself is monotonic. */
   readonly expiresAt: number;
   private readonly startedAtMs: number;
-  private readonly cancelExpiryTimer: CancelTimer;
+  private cancelExpiryTimer: CancelTimer | null = null;
 
   constructor(
     private readonly context: CompanionContext,
     readonly parameters: UnlockParameters,
-    private readonly listener: PendingUnlockListener,
+    private readonly onResult: (result: UnlockResult) => void,
   ) {
     const { clock, timeouts } = context;
     this.expiresAt = clock.getEpochMs() + timeouts.requestLifetimeMs;
     this.startedAtMs = clock.getMonotonicMs();
-    this.cancelExpiryTimer = clock.startTimer(
-      timeouts.requestLifetimeMs,
-      listener.onExpiry,
-    );
+  }
+
+  startExpiryTimer(onExpiry: () => void): void {
+    const { clock } = this.context;
+    this.cancelExpiryTimer = clock.startTimer(this.getRemainingMs(), onExpiry);
   }
 
   getRemainingMs(): number {
@@ -44,7 +40,7 @@ export class PendingUnlock {
   }
 
   reportResult(result: UnlockResult): void {
-    this.cancelExpiryTimer();
-    this.listener.onResult(result);
+    this.onResult(result);
+    this.cancelExpiryTimer?.();
   }
 }

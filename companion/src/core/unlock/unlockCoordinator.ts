@@ -74,14 +74,15 @@ export class UnlockCoordinator {
       return { isRaised: false, result: promise, cancel: () => {} };
     }
 
-    const unlock: PendingUnlock = new PendingUnlock(this.context, parameters, {
-      onExpiry: () => this.endUnlock(unlock, { outcome: 'expired' }),
-      onResult: reportResult,
-    });
+    const unlock = new PendingUnlock(this.context, parameters, reportResult);
     this.unlocks.add(unlock);
     for (const pairing of pairings) {
       this.raiseRequest(unlock, pairing);
     }
+    // The rest runs while the phone handles the request, so it adds no latency.
+    unlock.startExpiryTimer(() =>
+      this.endUnlock(unlock, { outcome: 'expired' }),
+    );
     this.context.logger.logEvent('unlockRequested', getLogFields(parameters));
     this.cancellationWatcher.setActive(true);
     this.context.events.emit('unlockStart');
@@ -102,7 +103,8 @@ export class UnlockCoordinator {
     if (result.outcome === 'denied') {
       this.floodGuard.startCooldown(pairing.user);
     }
-    const isDecision = ['approved', 'denied'].includes(result.outcome);
+    const isDecision =
+      result.outcome === 'approved' || result.outcome === 'denied';
     if (isDecision || this.listUnlockRequests(unlock).length === 0) {
       this.endUnlock(unlock, result, pairing.phoneName);
     }
