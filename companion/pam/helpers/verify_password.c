@@ -14,8 +14,8 @@
 #define SERVICE_PATH "/etc/pam.d/" SERVICE_NAME
 #define MAX_PASSWORD_BYTES 1024
 
-static int answer_prompts(int message_count, const struct pam_message **messages,
-                          struct pam_response **responses, void *password) {
+static int respond_to_prompts(int message_count, const struct pam_message **messages,
+                              struct pam_response **responses, void *password) {
   *responses = calloc((size_t)message_count, sizeof **responses);
   if (*responses == NULL) {
     return PAM_BUF_ERR;
@@ -43,7 +43,7 @@ int main(int argc, char **argv) {
   size_t password_length = fread(password, 1, MAX_PASSWORD_BYTES, stdin);
   password[password_length] = '\0';
 
-  const struct pam_conv conversation = {.conv = answer_prompts, .appdata_ptr = password};
+  const struct pam_conv conversation = {.conv = respond_to_prompts, .appdata_ptr = password};
   pam_handle_t *pamh = NULL;
   int status = pam_start(SERVICE_NAME, argv[1], &conversation, &pamh);
   if (status == PAM_SUCCESS) {

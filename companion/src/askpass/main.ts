@@ -1,10 +1,10 @@
 #!/usr/bin/env node
-/** The SSH_ASKPASS program: ssh passes a prompt as the argument and reads the answer from stdout. */
+/** The SSH_ASKPASS program: ssh passes a prompt as the argument and reads the response from stdout. */
 import { requestPassword } from './requestPassword';
 import { isHostKeyPrompt, parsePasswordPrompt } from './sshPrompt';
 import { openTerminal, type Terminal } from './terminal';
 
-async function answerQuestion(
+async function getTextResponse(
   prompt: string,
   terminal: Terminal | null,
 ): Promise<string | null> {
@@ -21,8 +21,8 @@ async function answerQuestion(
   );
 }
 
-/** ssh takes an empty answer as consent, so anything but yes must be a failure. */
-async function answerConfirmation(
+/** ssh takes an empty response as consent, so anything but yes must be a failure. */
+async function getConfirmation(
   prompt: string,
   terminal: Terminal | null,
 ): Promise<string | null> {
@@ -32,7 +32,7 @@ async function answerConfirmation(
   return /^\s*y(es)?\s*$/i.test(line ?? '') ? 'yes' : null;
 }
 
-async function answerPrompt(
+async function getResponse(
   prompt: string,
   terminal: Terminal | null,
 ): Promise<string | null> {
@@ -41,20 +41,20 @@ async function answerPrompt(
       terminal?.writeLine(prompt);
       return '';
     case 'confirm':
-      return answerConfirmation(prompt, terminal);
+      return getConfirmation(prompt, terminal);
     default:
-      return answerQuestion(prompt, terminal);
+      return getTextResponse(prompt, terminal);
   }
 }
 
 async function main(): Promise<void> {
   const terminal = openTerminal();
-  const answer = await answerPrompt(process.argv[2] ?? 'Password: ', terminal);
+  const response = await getResponse(process.argv[2] ?? 'Password: ', terminal);
   terminal?.close();
-  if (answer === null) {
+  if (response === null) {
     process.exitCode = 1;
   } else {
-    process.stdout.write(`${answer}\n`);
+    process.stdout.write(`${response}\n`);
   }
 }
 

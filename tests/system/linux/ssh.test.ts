@@ -101,14 +101,14 @@ test.each([
   ['', 1],
 ])(
   'a confirmation answered with %j exits with %i',
-  async (answer, expectedStatus) => {
+  async (response, expectedStatus) => {
     const terminal = computer.startInTerminal(
       `SSH_ASKPASS_PROMPT=confirm ${ASKPASS_PATH} 'Allow use of key?'`,
       USER,
     );
     await terminal.waitForOutput(/Allow use of key/);
 
-    terminal.writeInput(`${answer}\n`);
+    terminal.writeInput(`${response}\n`);
 
     expect(await terminal.waitForExit()).toBe(expectedStatus);
   },

@@ -35,7 +35,7 @@ describe('request kind', () => {
     ['xscreensaver', 'lock'],
     ['screensaver', 'lock'],
   ])('of the service %s is %s', async (service, expectedKind) => {
-    await runPamClient(computer, { service, answers: [''] });
+    await runPamClient(computer, { service, responses: [''] });
 
     expect(daemon.requests).toMatchObject([{ kind: expectedKind, user: USER }]);
   });
@@ -44,7 +44,7 @@ describe('request kind', () => {
     await runPamClient(computer, {
       service: 'gdm-password',
       environment: 'GDM_SESSION_FOR_REAUTH=1',
-      answers: [''],
+      responses: [''],
     });
 
     expect(daemon.requests).toMatchObject([{ kind: 'lock' }]);
@@ -60,7 +60,10 @@ describe('request kind', () => {
         `touch /dev/console && chown ${consoleOwner} /dev/console`,
       );
 
-      await runPamClient(computer, { service: 'authorization', answers: [''] });
+      await runPamClient(computer, {
+        service: 'authorization',
+        responses: [''],
+      });
 
       expect(daemon.requests).toMatchObject([{ kind: expectedKind }]);
     },
@@ -102,13 +105,13 @@ describe('request fields', () => {
 
 describe('no request is raised', () => {
   test.each(['sshd', 'su', 'cups'])('for the service %s', async service => {
-    await runPamClient(computer, { service, answers: [''] });
+    await runPamClient(computer, { service, responses: [''] });
 
     expect(daemon.requests).toEqual([]);
   });
 
   test('until the prompt of a locker is answered', async () => {
-    await runPamClient(computer, { service: 'hyprlock', answers: [] });
+    await runPamClient(computer, { service: 'hyprlock', responses: [] });
 
     expect(daemon.requests).toEqual([]);
   });
@@ -122,7 +125,7 @@ describe('no request is raised', () => {
       const { statuses } = await runPamClient(computer, {
         service: 'swaylock',
         caller: USER,
-        answers: [password],
+        responses: [password],
       });
 
       expect(daemon.requests).toEqual([]);
@@ -142,7 +145,7 @@ describe('no request is raised', () => {
     await runPamClient(computer, {
       service: 'sudo',
       commandLine,
-      answers: [PASSWORD],
+      responses: [PASSWORD],
     });
 
     expect(daemon.requests).toEqual([]);
@@ -164,7 +167,7 @@ test('a retry after a mistyped password does not raise a second request', async 
   await runPamClient(computer, {
     service: 'sudo',
     environment: 'ATTEMPT_COUNT=2',
-    answers: ['mistyped', PASSWORD],
+    responses: ['mistyped', PASSWORD],
   });
 
   expect(daemon.requests).toHaveLength(1);

@@ -25,7 +25,7 @@ afterAll(releaseResources);
 async function expectTypedPasswordFallback() {
   const { output, statuses } = await runPamClient(computer, {
     service: 'sudo',
-    answers: [PASSWORD],
+    responses: [PASSWORD],
   });
   expect(output).toContain('Password:');
   expect(statuses).toEqual(['success']);
@@ -112,7 +112,7 @@ test('a verdict is valid for one attempt only', async () => {
     service: 'swaylock',
     caller: USER,
     environment: 'ATTEMPT_COUNT=2',
-    answers: ['', 'mistyped'],
+    responses: ['', 'mistyped'],
   });
 
   expect(statuses).toEqual(['success', 'failure']);
@@ -145,7 +145,7 @@ test('no random sequence of fields without an approval unlocks a locker', async 
       const { statuses } = await runPamClient(computer, {
         service: 'swaylock',
         caller: USER,
-        answers: [''],
+        responses: [''],
       });
 
       expect(statuses).toEqual(['failure']);

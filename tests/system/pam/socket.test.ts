@@ -44,7 +44,7 @@ test('the host program survives a server that closes each connection at once', a
 
   const { statuses } = await runPamClient(computer, {
     service: 'sudo',
-    answers: [PASSWORD],
+    responses: [PASSWORD],
   });
 
   expect(statuses).toEqual(['success']);

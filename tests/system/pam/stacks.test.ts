@@ -105,7 +105,7 @@ describe.each([...LINUX_STACKS, ['macOS', createMacosStack]])(
       daemon.setResponses(PENDING, APPROVAL);
       const { hashCount } = await runPamClient(computer, {
         service: 'unix-only',
-        answers: [PASSWORD],
+        responses: [PASSWORD],
       });
 
       const result = await runPamClient(computer, { service: 'sudo' });
@@ -119,7 +119,7 @@ describe.each([...LINUX_STACKS, ['macOS', createMacosStack]])(
 
       const { output } = await runPamClient(computer, {
         service: 'gdm-password',
-        answers: [''],
+        responses: [''],
       });
 
       expect(output).toContain(`keyring=${PASSWORD}`);
@@ -131,7 +131,7 @@ describe.each([...LINUX_STACKS, ['macOS', createMacosStack]])(
       const { statuses } = await runPamClient(computer, {
         service: 'swaylock',
         caller: USER,
-        answers: [''],
+        responses: [''],
       });
 
       expect(statuses).toEqual(['success']);
@@ -143,7 +143,7 @@ describe.each([...LINUX_STACKS, ['macOS', createMacosStack]])(
       const { statuses } = await runPamClient(computer, {
         service: 'swaylock',
         caller: USER,
-        answers: [''],
+        responses: [''],
       });
 
       expect(statuses).toEqual(['failure']);
@@ -159,7 +159,7 @@ describe.each([...LINUX_STACKS, ['macOS', createMacosStack]])(
 
         const { statuses } = await runPamClient(computer, {
           service: 'sudo',
-          answers: [password],
+          responses: [password],
         });
 
         expect(statuses).toEqual([expectedStatus]);
@@ -171,7 +171,7 @@ describe.each([...LINUX_STACKS, ['macOS', createMacosStack]])(
 
       const { statuses } = await runPamClient(computer, {
         service: 'sudo',
-        answers: [PASSWORD],
+        responses: [PASSWORD],
       });
 
       expect(daemon.requests).toContainEqual({
@@ -188,11 +188,11 @@ describe.each(LINUX_STACKS)(
   (_name, createStack) => {
     installStack(createStack);
 
-    async function typePasswordAfterTenAttempts(answer) {
+    async function typePasswordAfterTenAttempts(response) {
       const { statuses } = await runPamClient(computer, {
         service: 'sddm',
         environment: 'ATTEMPT_COUNT=11',
-        answers: [...Array(10).fill(answer), PASSWORD],
+        responses: [...Array(10).fill(response), PASSWORD],
       });
       return statuses.at(-1);
     }

@@ -9,9 +9,9 @@ if [ "$EUID" -ne 0 ]; then
 fi
 
 packages=(
-  avahi-daemon avahi-utils dbus i3lock iproute2 libglib2.0-bin libpam-systemd libstdc++6
-  openssh-client openssh-server pamtester pkexec polkitd procps sudo systemd
-  xauth xdotool xscreensaver xss-lock xvfb
+  avahi-daemon avahi-utils dbus i3lock iproute2 libpam-systemd libstdc++6
+  openssh-client openssh-server pkexec polkitd procps sudo systemd
+  xdotool xscreensaver xss-lock xvfb
 )
 
 # The tests copy in binaries that were built on the host, so the root has the host's release.

@@ -55,17 +55,19 @@ export async function lockWithXscreensaver(
   );
   await locker.waitForOutput(/blanking/);
 
+  const countPrompts = () => locker.output.match(/ECHO_OFF/g)?.length ?? 0;
+  let submissionCount = 0;
   return {
     program: locker,
     unlockPattern: /unblanking/,
     async typePassword(password = PASSWORD) {
       // A key press dismisses the previous attempt's message, and another opens the dialog.
-      const logOffset = locker.output.length;
-      while (!locker.output.includes('ECHO_OFF', logOffset)) {
+      while (countPrompts() === submissionCount) {
         await runOnDisplay('xdotool key shift sleep 0.2');
       }
       await locker.waitForOutput(/ECHO_OFF[^]*?re-creating window/);
       await runOnDisplay(formatTypingCommand(password));
+      submissionCount += 1;
     },
   };
 }

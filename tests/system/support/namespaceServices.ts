@@ -26,7 +26,7 @@ export function createNamespaceTcpService(commandPrefix: string[]): TcpService {
         connectTimeoutMs,
       );
 
-      function close() {
+      function closeSocket() {
         isClosed = true;
         clearTimeout(connectTimer);
         connector.kill();
@@ -35,7 +35,7 @@ export function createNamespaceTcpService(commandPrefix: string[]): TcpService {
 
       function reportClose(failure?: TcpFailure) {
         if (!isClosed) {
-          close();
+          closeSocket();
           listener.onClose(failure);
         }
       }
@@ -55,7 +55,7 @@ export function createNamespaceTcpService(commandPrefix: string[]): TcpService {
         }
       });
 
-      return { write: bytes => socket?.write(bytes), close };
+      return { write: bytes => socket?.write(bytes), close: closeSocket };
     },
   };
 }

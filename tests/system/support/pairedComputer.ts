@@ -15,7 +15,12 @@ import { TestPhone } from './testPhone';
 
 export const COMPUTER_ADDRESS = '192.168.50.10';
 
-const BUILD_DIRECTORY = join(REPOSITORY_DIRECTORY, 'build/system-tests');
+/** Each Jest worker has its own, so that test files can run in parallel. */
+const BUILD_DIRECTORY = join(
+  REPOSITORY_DIRECTORY,
+  'build/system-tests',
+  process.env.JEST_WORKER_ID ?? 'benchmark',
+);
 
 export interface PairedComputer {
   computer: ScratchSystem;

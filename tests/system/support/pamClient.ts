@@ -13,7 +13,7 @@ export interface PamClientOptions {
   /** Shell text for the arguments after the program name. */
   commandLine?: string;
   /** One for each prompt. A further prompt fails the conversation. */
-  answers?: string[];
+  responses?: string[];
 }
 
 export interface PamClientResult {
@@ -61,8 +61,8 @@ export function runPamClient(
   system: ScratchSystem,
   options: PamClientOptions,
 ): Promise<PamClientResult> {
-  const { caller, answers = [] } = options;
+  const { caller, responses = [] } = options;
   const client = system.startScript(formatPamClientCommand(options), caller);
-  client.endInput(answers.map(answer => `${answer}\n`).join(''));
+  client.endInput(responses.map(response => `${response}\n`).join(''));
   return waitForPamResult(client);
 }

@@ -21,8 +21,8 @@ char *crypt_r(const char *password, const char *setting, struct crypt_data *data
 }
 
 /* Linux-PAM's modules send one message in each call. */
-static int answer_message(int message_count, const struct pam_message **messages,
-                          struct pam_response **responses, void *application_data) {
+static int respond_to_message(int message_count, const struct pam_message **messages,
+                              struct pam_response **responses, void *application_data) {
   (void)message_count;
   (void)application_data;
   puts(messages[0]->msg);
@@ -49,7 +49,7 @@ static double get_monotonic_ms(void) {
 
 int main(void) {
   setlinebuf(stdout);
-  const struct pam_conv conversation = {.conv = answer_message};
+  const struct pam_conv conversation = {.conv = respond_to_message};
   pam_handle_t *pamh = NULL;
   int status = pam_start(getenv("PAM_SERVICE"), getenv("PAM_USER"), &conversation, &pamh);
   if (status != PAM_SUCCESS) {
