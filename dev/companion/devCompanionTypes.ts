@@ -110,7 +110,6 @@ export interface DevCompanion {
   /** Raises no request. Unlock now works only while the session is locked. */
   setLocked(isLocked: boolean): void;
   pressCancelHotkey(): void;
-  suspendComputer(): void;
   /** Makes the OS accept only `password`, without telling the daemon. At first it accepts any. */
   changeAccountPassword(password: string): void;
   /** Stores the login password again, which clears `isPasswordStale`. */

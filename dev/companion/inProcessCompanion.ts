@@ -138,10 +138,6 @@ export class InProcessCompanion implements DevCompanion {
     this.host.platform.events.emit('cancelHotkey');
   }
 
-  suspendComputer(): void {
-    this.host.platform.events.emit('suspend');
-  }
-
   changeAccountPassword(password: string): void {
     this.host.platform.accountPassword = password;
   }

@@ -16,8 +16,9 @@ export async function runDaemonCommand(
 
   const shutdownRequest = createDeferred();
   const onShutdownRequest = () => shutdownRequest.resolve();
-  process.once('SIGINT', onShutdownRequest);
-  process.once('SIGTERM', onShutdownRequest);
+  // A signal can arrive twice, from the terminal and from a parent process that forwards it.
+  process.on('SIGINT', onShutdownRequest);
+  process.on('SIGTERM', onShutdownRequest);
 
   const daemon = await startDaemon({
     ...(await loadConnectivity()),
