@@ -7,6 +7,8 @@ import { EMULATOR_CONFIG } from './cloudAddress';
 import { listenOnLoopback, LOOPBACK_HOST } from './ports';
 
 const DISCOVERY_TIMEOUT_SECONDS = 120;
+/** The Functions emulator starts one Node process for each concurrent call. */
+const MAX_CONCURRENT_CALL_COUNT = 6;
 
 interface EmulatorOptions {
   projectDirectory: string;
@@ -25,6 +27,7 @@ function buildEnvironment({
     ...process.env,
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: projectDirectory,
     FUNCTIONS_DISCOVERY_TIMEOUT: String(DISCOVERY_TIMEOUT_SECONDS),
+    FUNCTIONS_EMULATOR_PARALLEL: String(MAX_CONCURRENT_CALL_COUNT),
     GCE_METADATA_HOST: inboxUrl.host,
     METADATA_SERVER_DETECTION: 'none',
     NO_UPDATE_NOTIFIER: '1',

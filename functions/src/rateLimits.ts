@@ -1,4 +1,8 @@
-import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  Timestamp,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { getHashedReference } from './documents';
 
@@ -18,13 +22,45 @@ export const RATE_LIMITS = {
   receiptsPerUser: { maxCount: 30, windowMs: 10 * MINUTE_MS },
 };
 
-interface RateLimitWindow {
-  callCount: number;
-  expiresAt: Timestamp;
+const CONFLICT_STATUSES = [
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+];
+
+type RateLimitWindow = { callCount: number; expiresAt: Timestamp };
+
+function getCurrentWindow(
+  snapshot: DocumentSnapshot,
+  windowMs: number,
+): RateLimitWindow {
+  const storedWindow = snapshot.data() as RateLimitWindow | undefined;
+  const now = Date.now();
+  return storedWindow && storedWindow.expiresAt.toMillis() > now
+    ? storedWindow
+    : { callCount: 0, expiresAt: Timestamp.fromMillis(now + windowMs) };
+}
+
+/** Resolves false if the document has changed since `snapshot`. */
+async function writeIfUnchanged(
+  { exists, ref, updateTime }: DocumentSnapshot,
+  fields: RateLimitWindow,
+): Promise<boolean> {
+  try {
+    await (exists
+      ? ref.update(fields, { lastUpdateTime: updateTime })
+      : ref.create(fields));
+    return true;
+  } catch (error) {
+    if (CONFLICT_STATUSES.includes((error as { code: GrpcStatus }).code)) {
+      return false;
+    }
+    throw error;
+  }
 }
 
 /**
  * Counts one call of `subject` in a fixed window. A null `subject` is not counted.
+ * It uses no transaction, because a burst of calls would time out on the counter's lock.
  * @throws HttpsError `resource-exhausted` once the window holds `maxCount` calls.
  */
 export async function enforceRateLimit(
@@ -36,20 +72,19 @@ export async function enforceRateLimit(
   }
   const { maxCount, windowMs } = RATE_LIMITS[name];
   const reference = getHashedReference('rateLimits', `${name}:${subject}`);
-  await getFirestore().runTransaction(async transaction => {
-    const snapshot = await transaction.get(reference);
-    const current = snapshot.data() as RateLimitWindow | undefined;
-    const now = Date.now();
-    if (current === undefined || current.expiresAt.toMillis() <= now) {
-      const expiresAt = Timestamp.fromMillis(now + windowMs);
-      transaction.set(reference, { callCount: 1, expiresAt });
-    } else if (current.callCount < maxCount) {
-      transaction.update(reference, { callCount: current.callCount + 1 });
-    } else {
+  let isCounted = false;
+  while (!isCounted) {
+    const snapshot = await reference.get();
+    const { callCount, expiresAt } = getCurrentWindow(snapshot, windowMs);
+    if (callCount >= maxCount) {
       throw new HttpsError(
         'resource-exhausted',
         `${name} allows ${maxCount} calls in ${windowMs} ms`,
       );
     }
-  });
+    isCounted = await writeIfUnchanged(snapshot, {
+      callCount: callCount + 1,
+      expiresAt,
+    });
+  }
 }

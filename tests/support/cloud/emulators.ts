@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { InboxContents } from '../../../dev/cloud/inbox';
 import type { Push } from '../../../functions/src/dependencies';
+import '../dropStaleConnections';
 import { waitUntil } from '../waitUntil';
 
 export function getCloudAddress(): string {

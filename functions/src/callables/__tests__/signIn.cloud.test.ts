@@ -163,9 +163,7 @@ describe('a sign-in code', () => {
 
 describe('rate limits', () => {
   test('an address receives 5 codes, also under concurrent calls', async () => {
-    for (let index = 0; index < 4; index += 1) {
-      await requestCode();
-    }
+    await Promise.all([requestCode(), requestCode(), requestCode()]);
     await Promise.all([requestCode(), requestCode(), requestCode()]);
 
     const { mails } = await readInbox();
