@@ -22,17 +22,23 @@ export interface EnvelopeObserver {
   onConnectionChange(isConnected: boolean): void;
 }
 
+export interface EnvelopeSubscription {
+  /** Sends the keep-alive read early, unless a snapshot arrives within `stallTimeoutMs`. */
+  expectResponse(): void;
+  unsubscribe(): void;
+}
+
 function getRevisionKey(snapshot: DocumentSnapshot): string {
   return `${snapshot.id}/${snapshot.get('state')}`;
 }
 
-/** Reports the envelopes addressed to `endpointId`. Returns the function that ends the subscription. */
+/** Reports the envelopes addressed to `endpointId`. */
 export function subscribeToEnvelopes(
   connection: FirestoreConnection,
   { clock, timeouts }: RelayTiming,
   endpointId: string,
   observer: EnvelopeObserver,
-): () => void {
+): EnvelopeSubscription {
   // Each reconnect delivers all stored documents again.
   let reportedKeys = new Set<string>();
   let wasConnected: boolean | undefined;
@@ -53,17 +59,14 @@ export function subscribeToEnvelopes(
     );
   }
 
-  function scheduleKeepAlive(): void {
+  function scheduleKeepAlive(delayMs: number): void {
     cancelKeepAlive?.();
-    cancelKeepAlive = clock.startTimer(
-      timeouts.keepAliveIntervalMs,
-      sendKeepAlive,
-    );
+    cancelKeepAlive = clock.startTimer(delayMs, sendKeepAlive);
   }
 
   /** Reads a nonexistent document over the listener's stream. If that stalls, `connection` reconnects. */
   function sendKeepAlive(): void {
-    scheduleKeepAlive();
+    scheduleKeepAlive(timeouts.keepAliveIntervalMs);
     connection
       .runOperation(firestore =>
         getDocFromServer(getEnvelopeReference(firestore, endpointId)),
@@ -83,20 +86,23 @@ export function subscribeToEnvelopes(
     reportedKeys = new Set(docs.map(getRevisionKey));
     cancelOfflineReport?.();
     cancelOfflineReport = undefined;
-    scheduleKeepAlive();
+    scheduleKeepAlive(timeouts.keepAliveIntervalMs);
     reportConnection(true);
     envelopes.forEach(envelope =>
       observer.onEnvelope(envelope, isFirstSnapshot),
     );
   }
 
-  const unsubscribe = connection.subscribeToQuery(
+  const unsubscribeFromQuery = connection.subscribeToQuery(
     firestore => buildEnvelopeQuery(firestore, 'to', endpointId),
     { onSnapshot: handleSnapshot, onOutOfSync: handleOutOfSync },
   );
-  return () => {
-    cancelKeepAlive?.();
-    cancelOfflineReport?.();
-    unsubscribe();
+  return {
+    expectResponse: () => scheduleKeepAlive(timeouts.stallTimeoutMs),
+    unsubscribe() {
+      cancelKeepAlive?.();
+      cancelOfflineReport?.();
+      unsubscribeFromQuery();
+    },
   };
 }

@@ -9,6 +9,7 @@ import {
   publishPairingOffer,
   subscribeToEnvelopes,
   type CallFunction,
+  type EnvelopeSubscription,
   type FirebaseClient,
   type RelayTiming,
 } from '@unlatch/relay';
@@ -40,7 +41,7 @@ export class FirebaseRelayTransport implements RelayTransport {
   private readonly callFunction: CallFunction;
   private readonly stopSession: () => void;
   private readonly pendingWrites = new Set<Promise<void>>();
-  private unsubscribe: (() => void) | null = null;
+  private subscription: EnvelopeSubscription | null = null;
   private status: RelayStatus = { state: 'connecting' };
   private pairingId: string | null = null;
 
@@ -115,8 +116,8 @@ export class FirebaseRelayTransport implements RelayTransport {
   async close(): Promise<void> {
     this.setPairingOffer(null);
     this.stopSession();
-    this.unsubscribe?.();
-    this.unsubscribe = null;
+    this.subscription?.unsubscribe();
+    this.subscription = null;
     const { clock, timeouts } = this.timing;
     const cancelTimeout = clock.startTimer(timeouts.stallTimeoutMs, () =>
       this.connection.abortOperations(),
@@ -130,12 +131,12 @@ export class FirebaseRelayTransport implements RelayTransport {
 
   /** True from the first sign-in until `close`. */
   private hasSession(): boolean {
-    return this.unsubscribe !== null;
+    return this.subscription !== null;
   }
 
   private startSubscription(): void {
-    this.unsubscribe?.();
-    this.unsubscribe = subscribeToEnvelopes(
+    this.subscription?.unsubscribe();
+    this.subscription = subscribeToEnvelopes(
       this.connection,
       this.timing,
       this.options.companionId,

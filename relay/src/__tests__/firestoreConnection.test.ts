@@ -9,6 +9,7 @@ jest.mock('firebase/firestore', () => ({
   async terminate(instance) {
     instance.isTerminated = true;
   },
+  getDocFromServer: () => new Promise(() => {}),
   onSnapshot: jest.fn(() => () => {}),
 }));
 
@@ -98,7 +99,7 @@ describe('an operation', () => {
 
 describe('a subscription', () => {
   let connectionStates;
-  let unsubscribe;
+  let subscription;
 
   function emitSnapshot({ fromCache }) {
     const [, , handleSnapshot] = onSnapshot.mock.lastCall;
@@ -107,7 +108,7 @@ describe('a subscription', () => {
 
   beforeEach(() => {
     connectionStates = [];
-    unsubscribe = subscribeToEnvelopes(connection, { clock, timeouts }, 'id', {
+    subscription = subscribeToEnvelopes(connection, { clock, timeouts }, 'id', {
       onConnectionChange: isConnected => connectionStates.push(isConnected),
     });
     emitSnapshot({ fromCache: false });
@@ -158,8 +159,23 @@ describe('a subscription', () => {
     expect(instances).toHaveLength(1);
   });
 
+  test('reconnects if an expected response and the keep-alive read both stall', async () => {
+    subscription.expectResponse();
+    await clock.advanceTime(2 * timeouts.stallTimeoutMs);
+
+    expect(instances).toHaveLength(2);
+  });
+
+  test('keeps its connection if an expected response arrives', async () => {
+    subscription.expectResponse();
+    emitSnapshot({ fromCache: false });
+    await clock.advanceTime(2 * timeouts.stallTimeoutMs);
+
+    expect(instances).toHaveLength(1);
+  });
+
   test('closes the connection on unsubscribe', () => {
-    unsubscribe();
+    subscription.unsubscribe();
 
     expect(instances).toEqual([{ isTerminated: true }]);
   });
@@ -168,7 +184,7 @@ describe('a subscription', () => {
     emitSnapshot({ fromCache: true });
     fetch.mockClear();
 
-    unsubscribe();
+    subscription.unsubscribe();
     await clock.advanceTime(timeouts.keepAliveIntervalMs);
 
     expect(fetch).not.toHaveBeenCalled();

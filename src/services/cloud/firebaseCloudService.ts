@@ -6,6 +6,7 @@ import {
   FirestoreConnection,
   getRelayErrorCode,
   subscribeToEnvelopes,
+  type EnvelopeSubscription,
   type FirebaseClient,
   type RelayTiming,
 } from '@unlatch/relay';
@@ -38,7 +39,7 @@ export function createFirebaseCloudService(
     client.functions,
     timing.timeouts.callTimeoutMs,
   );
-  const subscriptions = new Set<() => void>();
+  const subscriptions = new Set<EnvelopeSubscription>();
 
   function abortWrites(): void {
     writer.cancelDeletions();
@@ -114,11 +115,14 @@ export function createFirebaseCloudService(
     findPairingOffer: pairingId =>
       findPairingOffer(connection, pairingId).catch(throwCloudError),
 
-    sendEnvelope: envelope =>
-      writer.sendEnvelope(envelope).catch(throwCloudError),
+    async sendEnvelope(envelope) {
+      await writer.sendEnvelope(envelope).catch(throwCloudError);
+      // On a phone the listener has its own HTTP connection, which can stall while writes succeed.
+      subscriptions.forEach(subscription => subscription.expectResponse());
+    },
 
     subscribeToEnvelopes(phoneId, listener) {
-      const unsubscribe = subscribeToEnvelopes(connection, timing, phoneId, {
+      const subscription = subscribeToEnvelopes(connection, timing, phoneId, {
         onEnvelope: envelope => listener.onEnvelope(envelope),
         onConnectionChange(isConnected) {
           listener.onConnectionChange(isConnected);
@@ -128,17 +132,17 @@ export function createFirebaseCloudService(
           }
         },
       });
-      subscriptions.add(unsubscribe);
+      subscriptions.add(subscription);
       return () => {
-        subscriptions.delete(unsubscribe);
-        unsubscribe();
+        subscriptions.delete(subscription);
+        subscription.unsubscribe();
       };
     },
 
     reconnect: async () => connection.reconnect(),
 
     async close() {
-      subscriptions.forEach(unsubscribe => unsubscribe());
+      subscriptions.forEach(subscription => subscription.unsubscribe());
       abortWrites();
       await client.close();
     },
