@@ -1,4 +1,5 @@
 import type {
+  ColorScheme,
   HapticKind,
   PhonePlatform,
   PhoneService,
@@ -13,6 +14,7 @@ export class FakePhone implements PhoneService {
   phoneName = 'Test iPhone';
   languageTags = ['en-US'];
   is24HourClock = false;
+  colorScheme: ColorScheme = 'system';
   clipboardText: string | null = null;
   systemSettingsOpenCount = 0;
   readonly haptics: HapticKind[] = [];
@@ -46,6 +48,10 @@ export class FakePhone implements PhoneService {
 
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe {
     return this.foregroundChanges.subscribe(listener);
+  }
+
+  setColorScheme(scheme: ColorScheme): void {
+    this.colorScheme = scheme;
   }
 
   triggerHaptic(kind: HapticKind): void {
