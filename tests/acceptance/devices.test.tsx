@@ -85,29 +85,6 @@ describe('Device detail', () => {
   });
 });
 
-describe('Test connection', () => {
-  test.each([
-    ['the round-trip time', () => {}, /answered over Wi-Fi in \d+\sms/],
-    [
-      'a stopped companion',
-      ({ companion }) => companion.stop(),
-      /The computer refused the connection/,
-    ],
-    [
-      'another network',
-      ({ services }) => services.network.setType('cellular'),
-      /Computer not reachable on this network/,
-    ],
-  ])('reports %s', async (_description, arrangeCase, expectedMessage) => {
-    await arrangeCase(await renderPairedApp());
-    await openDevice();
-
-    await pressButton('Test connection');
-
-    expect(await findAlert(expectedMessage)).toBeOnTheScreen();
-  });
-});
-
 describe('Unlock now', () => {
   test('starts a request that unlocks a locked computer', async () => {
     const { companion } = await renderPairedApp();

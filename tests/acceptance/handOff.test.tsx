@@ -131,17 +131,19 @@ describe.each([
 
     expect(await findAlert(/No computer is paired/)).toBeOnTheScreen();
   });
+});
 
-  test('Unlock without an entitlement shows the paywall', async () => {
-    const { services, companion, deviceId } = await pairPhone();
-    companion.setLocked(true);
+test.each(['unlock', 'wake'])(
+  'the %s action shows the paywall once the subscription has expired',
+  async action => {
+    const { services } = await renderPairedApp();
     services.billing.expireSubscription();
 
-    await launchApp(services, { deviceId });
+    services.surfaces.emitAction({ ...DEFAULT_ACTION, action });
 
     expect(await findHeading('Keep unlocking')).toBeOnTheScreen();
-  });
-});
+  },
+);
 
 describe('the snapshot that system surfaces read', () => {
   function expectSnapshot({ surfaces }, expectedSnapshot) {

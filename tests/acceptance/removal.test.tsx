@@ -45,13 +45,12 @@ async function unpairOnPhone() {
 describe('Unpair on the phone', () => {
   test('deletes the keys, SSH hosts and history', async () => {
     const { services, deviceId } = await renderUsedComputer();
-    const itemCount = services.keychain.items.size;
 
     await unpairOnPhone();
 
     expect(await readActivityRows()).toEqual([]);
     await waitUntil(() =>
-      expect(services.keychain.items.size).toBe(itemCount - 2),
+      expect([...services.keychain.items.keys()]).toEqual(['relaySecret']),
     );
     expect(readStoredText(services)).not.toContain(deviceId);
     expect(readStoredText(services)).not.toContain(SSH_HOST.hostname);

@@ -100,8 +100,9 @@ describe('npm run dev', () => {
     const cloudAddress = await page.evaluate('previewPhone.cloudAddress');
     const { host, ...cloudPorts } = parseCloudAddress(cloudAddress);
 
-    await devProcess.pressCtrlC();
+    const { exitCode } = await devProcess.pressCtrlC();
 
+    expect(exitCode).toBe(0);
     for (const port of [new URL(url).port, ...Object.values(cloudPorts)]) {
       await expect(once(connect(port, host), 'connect')).rejects.toMatchObject({
         code: 'ECONNREFUSED',

@@ -3,12 +3,16 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
 import { registerCleanup } from './cleanup';
 
-export async function startEchoServer() {
+export async function startTcpServer(
+  onConnection: (socket: Socket) => void,
+  listenPort = 0,
+) {
   const sockets: Socket[] = [];
   const server = createServer(socket => {
     sockets.push(socket);
-    socket.on('error', () => socket.destroy()).pipe(socket);
-  }).listen(0, '127.0.0.1');
+    socket.on('error', () => socket.destroy());
+    onConnection(socket);
+  }).listen(listenPort, '127.0.0.1');
   await once(server, 'listening');
 
   function stopServer() {
@@ -19,6 +23,10 @@ export async function startEchoServer() {
 
   const { port } = server.address() as AddressInfo;
   return { endpoint: { host: '127.0.0.1', port }, sockets, stop: stopServer };
+}
+
+export function startEchoServer() {
+  return startTcpServer(socket => socket.pipe(socket));
 }
 
 export async function startUdpReceiver() {
