@@ -42,7 +42,7 @@ export function TextField<Values extends FieldValues, ParsedValues>({
   onChangeText,
   ...inputProps
 }: TextFieldProps<Values, ParsedValues>) {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { fontScale } = useLayoutMetrics();
   const { field, fieldState } = useController({ control, name });
@@ -88,7 +88,6 @@ export function TextField<Values extends FieldValues, ParsedValues>({
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="done"
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
           style={[

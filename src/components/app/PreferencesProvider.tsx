@@ -20,6 +20,10 @@ export function PreferencesProvider({ children }: PropsWithChildren) {
   const language = resolveLanguage(settings.language, phone.getLanguageTags());
 
   useEffect(() => {
+    phone.setColorScheme(settings.theme);
+  }, [phone, settings.theme]);
+
+  useEffect(() => {
     if (i18n.language !== language) {
       void i18n.changeLanguage(language);
     }

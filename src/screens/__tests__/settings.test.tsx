@@ -58,6 +58,13 @@ it('applies the selected theme', async () => {
   });
 });
 
+it('passes the selected theme to the OS', async () => {
+  const { services } = await openSettings();
+  await pressControl('Appearance');
+  await pressControl('Dark', 'radio');
+  expect(services.phone.colorScheme).toBe('dark');
+});
+
 it('applies the selected language', async () => {
   await openSettings();
   await pressControl('Language');

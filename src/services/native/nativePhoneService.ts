@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Linking, Platform, Share } from 'react-native';
+import { Appearance, Linking, Platform, Share } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { getLocales, uses24HourClock } from 'react-native-localize';
@@ -22,6 +22,8 @@ export const nativePhoneService: PhoneService = {
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
   uses24HourClock,
   isForeground,
+  setColorScheme: scheme =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   triggerHaptic: kind => HapticFeedback.trigger(HAPTIC_TYPES[kind]),
   copyText: text => Clipboard.setString(text),
   openUrl: url => Linking.openURL(url),

@@ -1,8 +1,9 @@
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import { nativePhoneService as phone } from '../nativePhoneService';
 
 jest.mock('react-native', () => ({
+  Appearance: { setColorScheme: jest.fn() },
   AppState: { addEventListener: jest.fn() },
   Platform: { OS: 'ios' },
 }));
@@ -36,6 +37,20 @@ test('leaving and reopening the app are one change each', () => {
     collectForegroundChanges(['inactive', 'background', 'inactive', 'active']),
   ).toEqual([false, true]);
 });
+
+test.each([
+  ['system', 'unspecified'],
+  ['light', 'light'],
+  ['dark', 'dark'],
+])(
+  'the color scheme %s sets the appearance %s',
+  (scheme, expectedAppearance) => {
+    phone.setColorScheme(scheme);
+    expect(Appearance.setColorScheme).toHaveBeenLastCalledWith(
+      expectedAppearance,
+    );
+  },
+);
 
 test.each([
   ['Work phone', 'Work phone'],
