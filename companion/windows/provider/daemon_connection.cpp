@@ -11,18 +11,22 @@ namespace unlatch {
 namespace {
 
 constexpr char kFieldTerminator = '\0';
+constexpr DWORD kBusyRetryDelayMs = 5;
 
-Pipe ConnectToService() {
+// The pipe is busy for a moment after each connection. This polls, because WaitNamedPipeW cannot be
+// cancelled.
+Pipe ConnectToService(HANDLE cancel_signal) {
   // The server may learn who this client is, but not act as it.
   constexpr DWORD kFlags = FILE_FLAG_OVERLAPPED | SECURITY_SQOS_PRESENT | SECURITY_IDENTIFICATION;
-  while (true) {
+  const ULONGLONG deadline_ms = GetTickCount64() + DaemonConnection::kResponseTimeoutMs;
+  do {
     const HANDLE handle = CreateFileW(kPipeName, GENERIC_READ | GENERIC_WRITE, 0, nullptr,
                                       OPEN_EXISTING, kFlags, nullptr);
     if (handle != INVALID_HANDLE_VALUE || GetLastError() != ERROR_PIPE_BUSY) {
       return Pipe(AdoptHandle(handle, "CreateFileW(pipe)"));
     }
-    CheckSuccess(WaitNamedPipeW(kPipeName, DaemonConnection::kResponseTimeoutMs), "WaitNamedPipeW");
-  }
+  } while (GetTickCount64() < deadline_ms && !WaitForSignal(cancel_signal, kBusyRetryDelayMs));
+  ThrowError(ERROR_PIPE_BUSY, "CreateFileW(pipe)");
 }
 
 // LogonUI and the elevation prompt run as SYSTEM, so there the server must be SYSTEM. In an
@@ -64,7 +68,7 @@ std::string_view DaemonResponse::GetField(std::string_view name) const {
 
 DaemonConnection::DaemonConnection(std::initializer_list<RequestField> request,
                                    HANDLE cancel_signal)
-    : cancel_signal_(cancel_signal), pipe_(ConnectToService()) {
+    : cancel_signal_(cancel_signal), pipe_(ConnectToService(cancel_signal)) {
   VerifyServerAccount(pipe_);
   pipe_.WriteBytes(GetView(EncodeFrame(EncodeFields(request))), kResponseTimeoutMs, cancel_signal_);
 }
