@@ -8,6 +8,7 @@ import {
   type Theme,
 } from '../constants/theme';
 import { useTheme } from '../contexts/ThemeContext';
+import { useLayoutMetrics } from '../hooks/useLayoutMetrics';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -45,6 +46,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const { isTextOnly } = useLayoutMetrics();
   const appearance = isDisabled ? 'disabled' : variant;
   const labelColor = LABEL_COLORS[appearance];
 
@@ -57,7 +59,9 @@ export function Button({
       style={[styles.button, styles[appearance]]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {!isBusy && icon && <Icon name={icon} color={labelColor} />}
+      {icon && !isBusy && !isTextOnly && (
+        <Icon name={icon} color={labelColor} />
+      )}
       <AppText variant="section" color={labelColor} isCentered>
         {label}
       </AppText>

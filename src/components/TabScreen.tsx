@@ -38,7 +38,7 @@ export function TabScreen({
           <AppText
             variant="detail"
             color="muted"
-            maxFontSizeMultiplier={MAX_SUBTITLE_SCALE}
+            maxFontScale={MAX_SUBTITLE_SCALE}
           >
             {subtitle}
           </AppText>

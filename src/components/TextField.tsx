@@ -67,6 +67,7 @@ export function TextField<Values extends FieldValues, ParsedValues>({
           variant="caption"
           color="muted"
           numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.label}
         >
           {label}

@@ -61,7 +61,7 @@ export function ActionTile({
         variant="pill"
         color={color}
         isCentered
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontScale={MAX_LABEL_SCALE}
       >
         {label}
       </AppText>

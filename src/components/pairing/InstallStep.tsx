@@ -26,7 +26,7 @@ export function InstallStep({
     <View style={styles.step}>
       <View style={styles.row}>
         <View style={styles.numberBadge}>
-          <AppText variant="label" color="primary" allowFontScaling={false}>
+          <AppText variant="label" color="primary" maxFontScale={1}>
             {stepNumber}
           </AppText>
         </View>
