@@ -98,9 +98,7 @@ export class EnvelopeWriter {
       .flatMap(snapshot => parseEnvelopeDocument(snapshot) ?? [])
       .filter(envelope => !isUnpairEnvelope(envelope))
       .filter(envelope => !this.isSent(envelope.reqId));
-    await Promise.all(
-      orphanedEnvelopes.map(envelope => this.deleteEnvelope(envelope.reqId)),
-    );
+    orphanedEnvelopes.forEach(envelope => this.deleteEnvelope(envelope.reqId));
   }
 
   /** Leaves the envelopes to the next `deleteOrphanedEnvelopes` or to the TTL policy. */
@@ -109,8 +107,9 @@ export class EnvelopeWriter {
     this.deletionTimers.clear();
   }
 
-  private deleteEnvelope(reqId: string): Promise<void> {
-    return this.connection.runOperation(firestore =>
+  /** After a failure, the envelope is left to `deleteOrphanedEnvelopes`. */
+  private deleteEnvelope(reqId: string): void {
+    this.connection.startBestEffortWrite(firestore =>
       deleteDoc(getEnvelopeReference(firestore, reqId)),
     );
   }
@@ -127,8 +126,7 @@ export class EnvelopeWriter {
       reqId,
       clock.startTimer(timeouts.envelopeLifetimeMs, () => {
         this.deletionTimers.delete(reqId);
-        // After a failure, the envelope is left to `deleteOrphanedEnvelopes`.
-        this.deleteEnvelope(reqId).catch(() => {});
+        this.deleteEnvelope(reqId);
       }),
     );
   }

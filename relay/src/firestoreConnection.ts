@@ -104,6 +104,11 @@ export class FirestoreConnection {
     });
   }
 
+  /** Starts a write that may arrive late or never. It has no timeout, so it causes no reconnect. */
+  startBestEffortWrite(write: (firestore: Firestore) => Promise<void>): void {
+    write(this.getInstance().firestore).catch(() => {});
+  }
+
   /** Returns the function that ends the subscription. */
   subscribeToQuery(
     buildQuery: (firestore: Firestore) => Query,

@@ -97,6 +97,15 @@ describe('an operation', () => {
   });
 });
 
+test('a stalled best-effort write causes no reconnect', async () => {
+  await connection.runOperation(async () => {});
+
+  connection.startBestEffortWrite(stallOperation);
+  await clock.advanceTime(timeouts.operationTimeoutMs);
+
+  expect(instances).toEqual([{ isTerminated: false }]);
+});
+
 describe('a subscription', () => {
   let connectionStates;
   let subscription;
