@@ -44,6 +44,8 @@ const defaultIgnorePatterns = [
 
 module.exports = {
   testTimeout: 60_000,
+  // The system tests wait for six 60 s expiries concurrently.
+  maxConcurrency: 6,
   projects: [
     {
       ...nodeOptions,
