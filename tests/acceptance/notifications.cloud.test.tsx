@@ -1,4 +1,4 @@
-import { mergeDocument } from '../support/cloud/adminFirestore';
+import { mergeDocument, readDocument } from '../support/cloud/adminFirestore';
 import { waitForPush } from '../support/cloud/emulators';
 import { pairCloudPhone, renderCloudApp } from '../support/screens/cloudPhone';
 import {
@@ -8,6 +8,7 @@ import {
 } from '../support/screens/controls';
 import { openTab } from '../support/screens/flows';
 import { renderApp } from '../support/screens/renderApp';
+import { waitUntil } from '../support/waitUntil';
 
 async function receiveNotification({ services, companion }) {
   const { result } = companion.raiseRequest({ kind: 'lock' });
@@ -74,6 +75,30 @@ test('a notification whose envelope was deleted shows Expired', async () => {
   await renderApp(services);
 
   expect(await findHeading('Expired')).toBeOnTheScreen();
+});
+
+test('a refreshed push token reaches the relay', async () => {
+  const { services, companion } = await renderCloudApp();
+  const { phoneId } = companion.getState().phones[0];
+  const pushToken = services.crypto.generateUuid();
+
+  services.push.refreshToken(pushToken);
+
+  await waitUntil(async () =>
+    expect(await readDocument(`phones/${phoneId}`)).toMatchObject({
+      pushToken,
+    }),
+  );
+});
+
+test('a request arrives in the open app although push registration fails', async () => {
+  const { services, companion } = await pairCloudPhone();
+  services.push.registrationError = new Error('SERVICE_NOT_AVAILABLE');
+  await renderApp(services);
+
+  companion.raiseRequest({ kind: 'sudo' });
+
+  expect(await findHeading('Allow sudo?')).toBeOnTheScreen();
 });
 
 describe('with notifications denied', () => {
