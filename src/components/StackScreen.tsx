@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/theme';
+import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { layoutStyles } from './layoutStyles';
 
@@ -24,13 +25,15 @@ export function StackScreen({
   children,
 }: StackScreenProps) {
   const { colors } = useTheme();
+  const { phone } = useServices();
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext);
   const topInset = hasHeader ? 0 : insets.top;
 
   return (
     <KeyboardAvoidingView
-      // Android needs `padding` too: an edge-to-edge window does not resize for the keyboard.
+      // Android's edge-to-edge window does not resize for the keyboard.
+      enabled={phone.platform === 'android'}
       behavior="padding"
       keyboardVerticalOffset={hasHeader ? headerHeight : 0}
       style={[
@@ -44,6 +47,9 @@ export function StackScreen({
       ]}
     >
       <ScrollView
+        // On iOS this also scrolls the focused field into view, which KeyboardAvoidingView does not.
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={[

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { noticeDismissed } from '../store/slices/appSlice';
 import type { AsyncAppThunk } from '../store/thunkContext';
@@ -16,6 +17,8 @@ export function useDeviceActions(deviceId: string): DeviceActions {
 
   function startAction(thunk: AsyncAppThunk) {
     phone.triggerHaptic('selection');
+    // The keyboard would cover the notice that reports the result.
+    Keyboard.dismiss();
     // The notice of an earlier action would read as the result of this one.
     dispatch(noticeDismissed());
     void dispatch(thunk);

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { CloudErrorCode } from '../services/cloudService';
 import { requestSignInCode, signIn } from '../store/thunks/accountThunks';
 import { useAppDispatch } from './redux';
 
-export type SignInOperation = 'sendCode' | 'verifyCode';
-export type SignInOutcome = CloudErrorCode | 'resent';
+type SignInOperation = 'sendCode' | 'verifyCode';
+type SignInOutcome = CloudErrorCode | 'resent';
 
 export interface SignInFlow {
   step: 'email' | 'code';
@@ -40,6 +41,10 @@ export function useSignIn(): SignInFlow {
   function finishOperation(nextOutcome: SignInOutcome | null) {
     setOperation(null);
     setOutcome(nextOutcome);
+    if (nextOutcome !== null) {
+      // On a small phone the keyboard covers the banner below the field.
+      Keyboard.dismiss();
+    }
   }
 
   async function sendCode(address: string) {

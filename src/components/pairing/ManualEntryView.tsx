@@ -33,20 +33,7 @@ export function ManualEntryView({
   } as const;
 
   return (
-    <PairingLayout
-      step="scan"
-      footer={
-        <>
-          <Button label={t('pairing.manual.submit')} onPress={submitForm} />
-          <Button
-            variant="secondary"
-            icon="qrcode-scan"
-            label={t('pairing.manual.scanInstead')}
-            onPress={onScan}
-          />
-        </>
-      }
-    >
+    <PairingLayout step="scan">
       <StepHeading
         title={t('pairing.manual.title')}
         message={t('pairing.manual.message')}
@@ -73,6 +60,16 @@ export function ManualEntryView({
             keyboardType="numbers-and-punctuation"
           />
         )}
+      </Section>
+      {/* The keyboard would cover these buttons in the footer. */}
+      <Section>
+        <Button label={t('pairing.manual.submit')} onPress={submitForm} />
+        <Button
+          variant="secondary"
+          icon="qrcode-scan"
+          label={t('pairing.manual.scanInstead')}
+          onPress={onScan}
+        />
       </Section>
     </PairingLayout>
   );

@@ -12,7 +12,7 @@ export type PairingStep = (typeof STEPS)[number];
 
 interface PairingLayoutProps extends PropsWithChildren {
   step: PairingStep;
-  footer: ReactNode;
+  footer?: ReactNode;
   /** Centers `children` between the progress bar and `footer`. */
   isCentered?: boolean;
 }

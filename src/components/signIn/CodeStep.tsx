@@ -43,7 +43,9 @@ export function CodeStep({ flow }: { flow: SignInFlow }) {
           control={control}
           name="code"
           label={t('signIn.code.label')}
+          placeholder={t('signIn.code.placeholder')}
           isMonospace
+          selectTextOnFocus
           autoFocus
           autoComplete="one-time-code"
           keyboardType="number-pad"
