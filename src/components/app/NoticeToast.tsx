@@ -19,22 +19,28 @@ import { noticeDismissed } from '../../store/slices/appSlice';
 import type { Notice, NoticeCode } from '../../types/notice';
 import { Banner } from '../Banner';
 
-const SUCCESS_DURATION_MS = 5_000;
+const TRANSIENT_DURATION_MS = 6_000;
 
 interface NoticeAppearance {
   icon: IconName;
   tone?: Tone;
   action?: 'pair' | 'pairAgain' | 'editDevice';
+  /** True if the notice reports no problem, and disappears by itself. */
+  isTransient?: boolean;
 }
 
 const APPEARANCES: Record<NoticeCode, NoticeAppearance> = {
-  awake: { icon: 'check-circle-outline', tone: 'success' },
+  awake: { icon: 'check-circle-outline', tone: 'success', isTransient: true },
   deviceRemoved: { icon: 'link-variant-off' },
   keyLost: { icon: 'key-alert-outline', action: 'pairAgain' },
   linkUnavailable: { icon: 'link-variant-off' },
   noCredential: { icon: 'lock-alert-outline' },
   noDevice: { icon: 'laptop', tone: 'primary', action: 'pair' },
-  notLocked: { icon: 'lock-open-variant-outline', tone: 'primary' },
+  notLocked: {
+    icon: 'lock-open-variant-outline',
+    tone: 'primary',
+    isTransient: true,
+  },
   notReachable: { icon: 'cloud-off-outline' },
   notReachableOnNetwork: { icon: 'wifi-off' },
   pairingInterrupted: { icon: 'link-variant-off', action: 'pairAgain' },
@@ -48,20 +54,19 @@ const APPEARANCES: Record<NoticeCode, NoticeAppearance> = {
   wakeTimedOut: { icon: 'power-sleep' },
 };
 
-/** A success disappears by itself. Advice stays until the owner dismisses it. */
 export function NoticeToast({ notice }: { notice: Notice }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { code, deviceId, deviceName } = notice;
-  const { icon, tone, action } = APPEARANCES[code];
+  const { icon, tone, action, isTransient } = APPEARANCES[code];
 
   const dismissNotice = useCallback(
     () => dispatch(noticeDismissed()),
     [dispatch],
   );
-  useTimeout(dismissNotice, tone === 'success' ? SUCCESS_DURATION_MS : null);
+  useTimeout(dismissNotice, isTransient ? TRANSIENT_DURATION_MS : null);
   useHaptic(tone === 'success' ? 'success' : 'warning');
 
   function runAction() {

@@ -10,6 +10,7 @@ import {
   selectConnection,
   selectIsKeyLost,
 } from '../../store/selectors/deviceSelectors';
+import { noticeDismissed } from '../../store/slices/appSlice';
 import { testConnection } from '../../store/thunks/connectionThunks';
 import type { Device } from '../../types/device';
 import { formatCompanionCommand } from '../../utils/companionCommands';
@@ -35,10 +36,17 @@ export function DeviceOverview({ device }: { device: Device }) {
   const [testResult, setTestResult] = useState<ProbeResult | null>(null);
 
   async function runConnectionTest() {
+    dispatch(noticeDismissed());
     setIsTesting(true);
     setTestResult(null);
     setTestResult(await dispatch(testConnection(device.id)));
     setIsTesting(false);
+  }
+
+  function runAction(startAction: () => void) {
+    // An earlier test result could contradict the result of this action.
+    setTestResult(null);
+    startAction();
   }
 
   return (
@@ -51,13 +59,13 @@ export function DeviceOverview({ device }: { device: Device }) {
           icon="lock-open-variant-outline"
           label={t('common.unlockNow')}
           isBusy={isStartingUnlock}
-          onPress={startUnlock}
+          onPress={() => runAction(startUnlock)}
         />
         <ActionTile
           icon="power"
           label={t('common.wake')}
           isBusy={isWaking}
-          onPress={startWake}
+          onPress={() => runAction(startWake)}
         />
         <ActionTile
           icon="pulse"

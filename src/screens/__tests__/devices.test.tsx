@@ -5,6 +5,7 @@ import {
   SAMPLE_DEVICE_ID,
   SAMPLE_NOW_MS,
 } from '../../../dev/screenshots/sampleState';
+import { paywallOpened } from '../../store/slices/appSlice';
 import {
   expectAlert,
   expectHeading,
@@ -72,9 +73,12 @@ it('offers sign-in for a Cloud device after the session has ended', async () => 
 });
 
 describe('a notice', () => {
-  it('of success disappears by itself', async () => {
-    const { advanceTime } = await renderNotice('awake');
-    expectAlert('Workstation is awake');
+  it.each([
+    ['awake', 'Workstation is awake'],
+    ['notLocked', 'Workstation isn’t locked'],
+  ])('with the code %s disappears by itself', async (code, title) => {
+    const { advanceTime } = await renderNotice(code);
+    expectAlert(title);
     await advanceTime(millisecondsInMinute);
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -83,6 +87,18 @@ describe('a notice', () => {
     const { advanceTime } = await renderNotice('wakeTimedOut');
     await advanceTime(millisecondsInMinute);
     await pressControl('Dismiss');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('disappears when the owner opens another screen', async () => {
+    await renderNotice('wakeTimedOut');
+    await pressControl(/^Workstation,/);
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('does not cover the paywall', async () => {
+    const { dispatchAction } = await renderNotice('wakeTimedOut');
+    await dispatchAction(paywallOpened());
     expect(screen.queryByRole('alert')).toBeNull();
   });
 

@@ -7,6 +7,7 @@ import {
 } from '../../../dev/screenshots/sampleState';
 import { RESULT_DURATION_MS } from '../../hooks/useAutoDismissSheet';
 import { TAP_GUARD_DURATION_MS } from '../../hooks/useTapGuard';
+import { noticeShown } from '../../store/slices/appSlice';
 import { sheetClosed } from '../../store/slices/sheetSlice';
 import {
   expectHeading,
@@ -55,6 +56,16 @@ describe('a pending request', () => {
   it('hides the screen below it from screen readers', async () => {
     await renderRequest();
     expect(screen.queryByRole('heading', { name: 'Devices' })).toBeNull();
+  });
+
+  it('hides a notice below it from screen readers', async () => {
+    const { dispatchAction } = await renderRequest();
+    await dispatchAction(noticeShown({ code: 'storeUnreachable' }));
+    expect(
+      screen.getByText('Can’t reach the store', {
+        includeHiddenElements: true,
+      }),
+    ).not.toBeVisible();
   });
 
   it('counts down', async () => {
