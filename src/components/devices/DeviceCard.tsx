@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, {
@@ -18,7 +18,14 @@ import { Touchable } from '../Touchable';
 import { ActionTile } from './ActionTile';
 import { DeviceSummary } from './DeviceSummary';
 
-export function DeviceCard({ device }: { device: Device }) {
+export type SwipeableRef = RefObject<SwipeableMethods | null>;
+
+interface DeviceCardProps {
+  device: Device;
+  onSwipeOpen(card: SwipeableRef): void;
+}
+
+export function DeviceCard({ device, onSwipeOpen }: DeviceCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
@@ -73,7 +80,10 @@ export function DeviceCard({ device }: { device: Device }) {
       ref={swipeable}
       overshootFriction={8}
       renderRightActions={renderActions}
-      onSwipeableWillOpen={() => setAreActionsVisible(true)}
+      onSwipeableWillOpen={() => {
+        setAreActionsVisible(true);
+        onSwipeOpen(swipeable);
+      }}
       onSwipeableWillClose={() => setAreActionsVisible(false)}
       containerStyle={styles.swipeContainer}
       childrenContainerStyle={styles.cardBackground}

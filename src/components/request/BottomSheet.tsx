@@ -23,6 +23,8 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const DISMISS_DISTANCE = 80;
+/** In points per second. */
+const DISMISS_VELOCITY = 800;
 
 interface BottomSheetProps extends PropsWithChildren {
   /**
@@ -42,8 +44,10 @@ export function BottomSheet({ onDismiss, children }: BottomSheetProps) {
     onUpdate: ({ translationY }) => {
       dragOffset.set(Math.max(0, translationY));
     },
-    onDeactivate: ({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) {
+    onDeactivate: ({ canceled, translationY, velocityY }) => {
+      const exceedsThreshold =
+        translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+      if (exceedsThreshold && !canceled) {
         scheduleOnRN(onDismiss);
       }
       dragOffset.set(withTiming(0));

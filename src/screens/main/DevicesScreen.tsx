@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FlatList,
@@ -8,7 +9,10 @@ import {
   type ListRenderItemInfo,
 } from 'react-native';
 import { Button } from '../../components/Button';
-import { DeviceCard } from '../../components/devices/DeviceCard';
+import {
+  DeviceCard,
+  type SwipeableRef,
+} from '../../components/devices/DeviceCard';
 import { DeviceListBanners } from '../../components/devices/DeviceListBanners';
 import { IconButton } from '../../components/IconButton';
 import { IconLabel } from '../../components/IconLabel';
@@ -26,21 +30,30 @@ import type { Device } from '../../types/device';
 /** The number of cards that fill a large phone. */
 const INITIAL_CARD_COUNT = 6;
 
-function renderDevice({ item }: ListRenderItemInfo<Device>) {
-  return (
-    <View style={styles.card}>
-      <DeviceCard device={item} />
-    </View>
-  );
-}
-
 export function DevicesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sensor = useSensorName();
   const devices = useAppSelector(state => state.devices);
   const onlineCount = useAppSelector(selectOnlineCount);
+  const lastOpenedCard = useRef<SwipeableRef>(null);
   usePresenceUpdates();
+
+  function closeOtherCard(openedCard: SwipeableRef) {
+    const previousCard = lastOpenedCard.current;
+    if (previousCard !== openedCard) {
+      previousCard?.current?.close();
+    }
+    lastOpenedCard.current = openedCard;
+  }
+
+  function renderDevice({ item }: ListRenderItemInfo<Device>) {
+    return (
+      <View style={styles.card}>
+        <DeviceCard device={item} onSwipeOpen={closeOtherCard} />
+      </View>
+    );
+  }
 
   const pairAction = {
     label: t('common.pairComputer'),
