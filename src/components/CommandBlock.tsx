@@ -53,5 +53,5 @@ const createStyles = ({ colors }: Theme) =>
       borderColor: colors.border,
       backgroundColor: colors.background,
     },
-    command: { flex: 1, paddingVertical: SPACING.small },
+    command: { flex: 1, minWidth: 0, paddingVertical: SPACING.small },
   });

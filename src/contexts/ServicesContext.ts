@@ -4,7 +4,7 @@ import type { AppServices } from '../services/appServices';
 /** The services that views use directly. They reach all others through thunks. */
 export type ViewServices = Pick<
   AppServices,
-  'clock' | 'phone' | 'timeouts' | 'QrScanner'
+  'clock' | 'phone' | 'timeouts' | 'getLinkUrl' | 'QrScanner'
 >;
 
 export const ServicesContext = createContext<ViewServices | null>(null);

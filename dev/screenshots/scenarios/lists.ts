@@ -26,7 +26,7 @@ export const LIST_SCENARIOS: Scenario[] = [
   {
     name: 'devices-statuses',
     isMainScreen: true,
-    height: 1000,
+    height: 1060,
     prepareState(state) {
       addDevice(
         state,
@@ -84,7 +84,9 @@ export const LIST_SCENARIOS: Scenario[] = [
     name: `notice-${code}`,
     isMainScreen: code === 'wakeNeedsNetwork',
     prepareState(state) {
-      addTypicalData(state);
+      if (code !== 'noDevice') {
+        addTypicalData(state);
+      }
       state.app.notice = {
         code,
         deviceId: SAMPLE_DEVICE_ID,
@@ -111,6 +113,10 @@ export const LIST_SCENARIOS: Scenario[] = [
         kind: 'ssh',
         state: 'pending',
         sshHostId: addSshHost(state, { label: LONG_NAME }),
+      });
+      addHistoryRequest(state, millisecondsInDay, {
+        state: 'failed',
+        failure: 'biometricsLockedOut',
       });
       addHistoryRequest(state, 3 * millisecondsInDay, {
         kind: 'sysperm',

@@ -72,6 +72,11 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
   ...(['ios', 'android'] as const).map((platform): Scenario => ({
     ...createSettingsScenario(`shortcuts-${platform}`, 'shortcuts.title'),
     height: 960,
+    prepareState(state) {
+      addTypicalData(state);
+      state.app.biometrics.sensor =
+        platform === 'ios' ? 'faceId' : 'fingerprint';
+    },
     beforeRender({ services }) {
       services.phone.platform = platform;
     },

@@ -7,9 +7,11 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { useAppSelector } from '../../hooks/redux';
 import { useRequestTitle } from '../../hooks/useRequestTitle';
+import { useSensorName } from '../../hooks/useSensorName';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { selectDevice } from '../../store/selectors/deviceSelectors';
 import type { RequestState, UnlockRequest } from '../../types/unlockRequest';
+import { AppText } from '../AppText';
 import { Divider } from '../Divider';
 import { ListRow } from '../ListRow';
 import { Pill } from '../Pill';
@@ -44,6 +46,10 @@ export const ActivityRow = memo(function ActivityRowView({
   );
   const time = useDateFormatter().formatTime(request.createdAt);
   const stateLabel = t(`activity.state.${request.state}`);
+  const sensor = useSensorName();
+  const failureReason =
+    request.failure &&
+    t(`request.failures.${request.failure}.title`, { sensor });
   const statePill = (
     <Pill tone={STATE_TONES[request.state]} label={stateLabel} />
   );
@@ -53,6 +59,7 @@ export const ActivityRow = memo(function ActivityRowView({
       accessible
       role="listitem"
       aria-label={[title, stateLabel, deviceName, time].join(', ')}
+      accessibilityHint={failureReason}
       style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
     >
       {!isFirst && <Divider />}
@@ -63,6 +70,11 @@ export const ActivityRow = memo(function ActivityRowView({
         detail={`${deviceName} · ${time}`}
         accessory={!isCompact && statePill}
       >
+        {failureReason !== undefined && (
+          <AppText variant="detail" color="muted">
+            {failureReason}
+          </AppText>
+        )}
         {isCompact && <View style={styles.stackedPill}>{statePill}</View>}
       </ListRow>
     </View>

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppSelector } from '../../hooks/redux';
@@ -32,6 +32,9 @@ export function DeviceFormFields({
   const isDefault = useController({ control, name: 'isDefault' }).field;
   const modeOptions = useModeOptions();
   const selectMode = useModeSelection(mode.onChange);
+  const { dirtyFields } = useFormState({ control });
+  const hasUnsavedWakeAddress =
+    dirtyFields.macAddress || dirtyFields.broadcastAddr;
   const isModeSyncPending =
     mode.value === device.mode && device.mode !== device.synced.mode;
 
@@ -83,7 +86,11 @@ export function DeviceFormFields({
 
       <Section
         title={t('deviceDetail.wake.title')}
-        footnote={t('deviceDetail.wake.footnote')}
+        footnote={t(
+          hasUnsavedWakeAddress
+            ? 'deviceDetail.wake.unsavedFootnote'
+            : 'deviceDetail.wake.footnote',
+        )}
       >
         <TextField
           control={control}

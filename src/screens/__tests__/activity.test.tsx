@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { addTypicalData } from '../../../dev/screenshots/sampleState';
+import {
+  addDevice,
+  addHistoryRequest,
+  addTypicalData,
+} from '../../../dev/screenshots/sampleState';
 import { deviceRemoved } from '../../store/slices/sharedActions';
 import { expectHeading, pressControl, renderScreens } from './screenTestUtils';
 
@@ -26,6 +30,14 @@ it('describes a request by kind, outcome, computer and time', async () => {
       name: 'SSH to Production, Approved, Workstation, 9:12 AM',
     }),
   ).toBeOnTheScreen();
+});
+
+it('names the cause of a failed request', async () => {
+  await openActivity(state => {
+    addDevice(state);
+    addHistoryRequest(state, 0, { state: 'failed', failure: 'noEntitlement' });
+  });
+  expect(screen.getByText('Subscription needed')).toBeOnTheScreen();
 });
 
 it('filters by computer', async () => {

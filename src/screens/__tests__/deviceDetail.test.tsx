@@ -54,6 +54,12 @@ describe('the form', () => {
     );
   });
 
+  it('explains that Wake ignores an unsaved address', async () => {
+    await openDeviceDetail();
+    await fillField('MAC address', 'AA:BB:CC:DD:EE:FF');
+    expect(screen.getByText(/once you tap Save/)).toBeOnTheScreen();
+  });
+
   it("rejects another device's name", async () => {
     await openDeviceDetail();
     await fillField('Name', 'laptop');

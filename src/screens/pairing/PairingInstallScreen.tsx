@@ -6,6 +6,7 @@ import { InstallStep } from '../../components/pairing/InstallStep';
 import { PairingLayout } from '../../components/pairing/PairingLayout';
 import { StepHeading } from '../../components/pairing/StepHeading';
 import { useAppDispatch } from '../../hooks/redux';
+import { useLinkUrl } from '../../hooks/useLinkUrl';
 import type { ScreenProps } from '../../navigation/routes';
 import { shareLink } from '../../store/thunks/linkThunks';
 import { formatCompanionCommand } from '../../utils/companionCommands';
@@ -17,6 +18,7 @@ export function PairingInstallScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { os } = route.params;
+  const downloadUrl = useLinkUrl('download');
 
   return (
     <PairingLayout
@@ -37,7 +39,13 @@ export function PairingInstallScreen({
         <InstallStep
           stepNumber={1}
           title={t('pairing.install.download.title')}
-          detail={t('pairing.install.download.detail')}
+          detail={
+            downloadUrl === undefined
+              ? t('pairing.install.download.detail')
+              : t('pairing.install.download.detailWithUrl', {
+                  url: downloadUrl.replace('https://', ''),
+                })
+          }
           action={{
             label: t('pairing.install.download.action'),
             onPress: () => dispatch(shareLink('download')),
