@@ -5,7 +5,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** Replaces the native back button, whose long-press menu on iOS skips the prompt about unsaved edits. */
+/** Replaces the native back button, whose accessible name ignores the app's language setting. */
 export function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -7,6 +7,7 @@ export function usePairAgainAction(deviceId: string): BannerAction {
   const navigation = useNavigation();
   return {
     label: t('common.pairAgain'),
-    onPress: () => navigation.navigate('PairingOptions', { deviceId }),
+    onPress: () =>
+      navigation.navigate('PairingOptions', { deviceId }, { pop: true }),
   };
 }

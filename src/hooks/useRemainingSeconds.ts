@@ -11,7 +11,8 @@ export function useRemainingSeconds(deadlineMs: number): number {
     if (remainingMs === 0) {
       return undefined;
     }
-    const nextTickDelayMs = Math.ceil(remainingMs % 1000) || 1000;
+    const partialSecondMs = Math.ceil(remainingMs % 1000);
+    const nextTickDelayMs = partialSecondMs > 0 ? partialSecondMs : 1000;
     return clock.startTimer(nextTickDelayMs, () =>
       setNowMs(clock.getMonotonicMs()),
     );

@@ -9,10 +9,21 @@ export function DayHeading({ dayStartMs }: { dayStartMs: number }) {
   const { t } = useTranslation();
   const { formatDateWithWeekday } = useDateFormatter();
   const ageInDays = differenceInCalendarDays(useCurrentTime(), dayStartMs);
-  const namesByAge = [t('activity.today'), t('activity.yesterday')];
+
+  function formatDay(): string {
+    switch (ageInDays) {
+      case 0:
+        return t('activity.today');
+      case 1:
+        return t('activity.yesterday');
+      default:
+        return formatDateWithWeekday(dayStartMs);
+    }
+  }
+
   return (
     <AppText role="heading" variant="section" style={styles.heading}>
-      {namesByAge[ageInDays] ?? formatDateWithWeekday(dayStartMs)}
+      {formatDay()}
     </AppText>
   );
 }

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../constants/icons';
 import { useAppDispatch } from '../../hooks/redux';
 import { useHaptic } from '../../hooks/useHaptic';
+import { usePairAgainAction } from '../../hooks/usePairAgainAction';
 import { useSensorName } from '../../hooks/useSensorName';
 import { dismissSheet } from '../../store/thunks/sheetThunks';
 import type { RequestFailure } from '../../types/unlockRequest';
@@ -31,18 +31,14 @@ const FAILURE_ICONS: Record<RequestFailure, IconName> = {
 export function FailedView({ request, device, sshHost }: RequestViewProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const pairAgainAction = usePairAgainAction(device.id);
   const values = { name: device.name, sensor: useSensorName() };
   const failure = request.failure ?? 'unconfirmed';
   useHaptic('error');
 
   function openPairing() {
     dispatch(dismissSheet());
-    navigation.navigate(
-      'PairingOptions',
-      { deviceId: device.id },
-      { pop: true },
-    );
+    pairAgainAction.onPress();
   }
 
   return (
@@ -50,7 +46,7 @@ export function FailedView({ request, device, sshHost }: RequestViewProps) {
       footer={
         <>
           {failure === 'keyLost' && (
-            <Button label={t('common.pairAgain')} onPress={openPairing} />
+            <Button label={pairAgainAction.label} onPress={openPairing} />
           )}
           {failure === 'biometricsUnavailable' && <OpenSettingsButton />}
           <DismissButton label={t('common.close')} />

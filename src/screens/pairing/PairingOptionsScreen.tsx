@@ -28,7 +28,7 @@ export function PairingOptionsScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const existingDevice = useDevice(route.params.deviceId);
-  const isRepair = existingDevice !== undefined;
+  const isPairingAgain = existingDevice !== undefined;
   const isForeground = useAppSelector(state => state.app.isForeground);
   const [failure, setFailure] = useState<PairingFailure | null>(null);
   const [os, setOs] = useState(existingDevice?.os ?? 'windows');
@@ -40,8 +40,8 @@ export function PairingOptionsScreen({
 
   const checkPreconditions = useCallback(async () => {
     dispatch(cancelPairing());
-    setFailure(await dispatch(checkPairingPreconditions(isRepair)));
-  }, [dispatch, isRepair]);
+    setFailure(await dispatch(checkPairingPreconditions(isPairingAgain)));
+  }, [dispatch, isPairingAgain]);
 
   // The check repeats when the owner returns from the system settings.
   useEffect(() => {
