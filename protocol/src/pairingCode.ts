@@ -3,7 +3,7 @@ import { ID_BYTES } from './constants';
 import type { CryptoPrimitives } from './cryptoPrimitives';
 import { deriveKey } from './keyDerivation';
 
-export const PAIRING_CODE_LENGTH = 16;
+const PAIRING_CODE_LENGTH = 16;
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 export type PairingCodeParseResult =

@@ -28,7 +28,7 @@ export function selectCloudDeviceIds(state: RootState): string[] {
     .map(({ id }) => id);
 }
 
-export function selectHasCloudDevice(state: RootState): boolean {
+function selectHasCloudDevice(state: RootState): boolean {
   return selectCloudDeviceIds(state).length > 0;
 }
 

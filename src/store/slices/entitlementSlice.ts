@@ -15,6 +15,20 @@ const initialState: Entitlement = {
   lastReading: { epochMs: 0, monotonicMs: 0 },
 };
 
+export function computeCacheAgeMs(
+  { cacheAgeMs, lastReading }: Entitlement,
+  reading: ClockReading,
+): number {
+  const epochDeltaMs = reading.epochMs - lastReading.epochMs;
+  if (epochDeltaMs < -CLOCK_ROLLBACK_TOLERANCE_MS) {
+    // After a rollback the elapsed time is unknown, so the cache expires.
+    return MAX_ENTITLEMENT_CACHE_AGE_MS;
+  }
+  // After a restart the monotonic origin differs, and this delta is still a lower bound.
+  const monotonicDeltaMs = reading.monotonicMs - lastReading.monotonicMs;
+  return cacheAgeMs + Math.max(epochDeltaMs, monotonicDeltaMs, 0);
+}
+
 export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState,
@@ -34,15 +48,7 @@ export const entitlementSlice = createSlice({
       lastReading: payload.reading,
     }),
     clockRead(entitlement, { payload: reading }: PayloadAction<ClockReading>) {
-      const epochDeltaMs = reading.epochMs - entitlement.lastReading.epochMs;
-      // After a restart the monotonic origin differs, and this delta is still a lower bound.
-      const monotonicDeltaMs =
-        reading.monotonicMs - entitlement.lastReading.monotonicMs;
-      // After a rollback the elapsed time is unknown, so the cache expires.
-      const isRollback = epochDeltaMs < -CLOCK_ROLLBACK_TOLERANCE_MS;
-      entitlement.cacheAgeMs += isRollback
-        ? MAX_ENTITLEMENT_CACHE_AGE_MS
-        : Math.max(epochDeltaMs, monotonicDeltaMs, 0);
+      entitlement.cacheAgeMs = computeCacheAgeMs(entitlement, reading);
       entitlement.lastReading = reading;
     },
   },

@@ -59,8 +59,11 @@ export function refreshEntitlement(): AsyncAppThunk<boolean> {
 export function requireEntitlement(
   onRefused?: () => void,
 ): AsyncAppThunk<boolean> {
-  return async dispatch => {
-    const isCacheValid = dispatch(checkCachedEntitlement());
+  return async (dispatch, getState, { services }) => {
+    const isCacheValid = selectIsEntitled(
+      getState(),
+      readClock(services.clock),
+    );
     const verification = dispatch(refreshEntitlement()).then(isEntitled => {
       if (!isEntitled) {
         onRefused?.();
