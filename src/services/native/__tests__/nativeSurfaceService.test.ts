@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import NativeSurfaces from '../../../modules/NativeSurfaces';
 import { createNativeSurfaceService } from '../nativeSurfaceService';
 import { enqueueEvent, resetEventQueue } from './fakeEventQueue';
@@ -44,6 +45,28 @@ test.each([
   expect(collectActions('untrustedUrl', url)).toEqual([
     { action: 'open', deviceId: null, isTrusted: false },
   ]);
+});
+
+test('any link yields exactly one untrusted action', () => {
+  const prefixArbitrary = fc.constantFrom(
+    '',
+    'unlatch://',
+    'unlatch://unlock?',
+    'unlatch://wake?device=%',
+  );
+  fc.assert(
+    fc.property(
+      prefixArbitrary,
+      fc.string({ unit: 'binary' }),
+      (prefix, suffix) => {
+        resetEventQueue();
+        expect(collectActions('untrustedUrl', prefix + suffix)).toMatchObject([
+          { isTrusted: false },
+        ]);
+      },
+    ),
+    { seed: 1 },
+  );
 });
 
 test('a snapshot contains only the id, name and OS of a device', async () => {
