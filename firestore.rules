@@ -48,11 +48,16 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/entitlements/$(request.auth.uid)).data.expiresAt > request.time;
       }
 
+      function isRegisteredPhone(endpointId) {
+        return exists(/databases/$(database)/documents/phones/$(endpointId));
+      }
+
       // A companion needs no entitlement, so that its request can lead the owner to the paywall.
+      // A relaySecret yields the same endpointId in both roles, so a phone can hold a companion token.
       function canSend(envelope) {
         return hasRole('phone')
           ? isLinked(envelope.from, envelope.to) && isEntitled()
-          : isLinked(envelope.to, envelope.from);
+          : isLinked(envelope.to, envelope.from) && !isRegisteredPhone(envelope.from);
       }
 
       allow read: if isCaller(resource.data.to) || isCaller(resource.data.from);

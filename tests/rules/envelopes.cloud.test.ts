@@ -119,6 +119,11 @@ describe('a phone', () => {
 
   test('without an entitlement cannot send under a companion token', () =>
     assertFails(createEnvelope('companionWithPhoneId', TO_COMPANION)));
+
+  test('cannot send under a companion token to a companion that is registered as a phone', async () => {
+    await seedDocument(`phones/${COMPANION_ID}`, { companionIds: [PHONE_ID] });
+    await assertFails(createEnvelope('companionWithPhoneId', TO_COMPANION));
+  });
 });
 
 test.each(THIRD_PARTIES)('%s cannot send with a forged from', caller =>
