@@ -15,6 +15,9 @@ import { listenOnLoopback, LOOPBACK_HOST } from './ports';
 /** The inbox refuses a push to such a token, as a platform does after the app is uninstalled. */
 export const INVALID_PUSH_TOKEN_PREFIX = 'invalid-';
 
+/** The inbox accepts one mail to such an address, and refuses later ones as a full mailbox does. */
+export const SINGLE_MAIL_ADDRESS_PREFIX = 'single-mail-';
+
 export interface ReceivedMail {
   to: string;
   subject: string;
@@ -44,6 +47,10 @@ export class Inbox implements InboxContents {
   private readonly smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, sendReply) =>
+      sendReply(
+        this.isMailboxFull(address) ? new Error('5.2.2 Mailbox full') : null,
+      ),
     onData: async (stream, { envelope }, acceptMail) => {
       const source = await text(stream);
       envelope.rcptTo.forEach(({ address }) => this.addMail(address, source));
@@ -68,6 +75,13 @@ export class Inbox implements InboxContents {
 
   onPush(listener: (push: Push) => void): Unsubscribe {
     return this.pushEvents.subscribe(listener);
+  }
+
+  private isMailboxFull(address: string): boolean {
+    return (
+      address.startsWith(SINGLE_MAIL_ADDRESS_PREFIX) &&
+      this.mails.some(({ to }) => to === address)
+    );
   }
 
   private addMail(to: string, source: string): void {

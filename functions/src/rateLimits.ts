@@ -11,7 +11,9 @@ const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
 /** The limits per network are high because a carrier or an office shares one address. */
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
+  codesPerEmailAndNetwork: { maxCount: 3, windowMs: 15 * MINUTE_MS },
+  dailyCodesPerEmailAndNetwork: { maxCount: 7, windowMs: DAY_MS },
   codesPerEmail: { maxCount: 5, windowMs: 15 * MINUTE_MS },
   dailyCodesPerEmail: { maxCount: 15, windowMs: DAY_MS },
   codesPerNetwork: { maxCount: 60, windowMs: HOUR_MS },

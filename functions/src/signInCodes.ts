@@ -7,7 +7,7 @@ import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { getHashedReference } from './documents';
 
-export const MAX_ATTEMPT_COUNT = 5;
+const MAX_ATTEMPT_COUNT = 5;
 const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * 60_000;
 const SALT_BYTES = 16;
 const HASH_BYTES = 32;
@@ -25,12 +25,18 @@ export type RedemptionResult = 'redeemed' | 'wrongCode' | 'expiredCode';
 // A fast hash of a 6-digit code could be reversed within the code's lifetime.
 const computeScrypt = promisify<string, Buffer, number, Buffer>(scrypt);
 
-/** Returns a new code, which replaces any earlier code of `email`. */
-export async function issueSignInCode(email: string): Promise<string> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
+export function generateSignInCode(): string {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
     SIGN_IN_CODE_LENGTH,
     '0',
   );
+}
+
+/** Replaces any earlier code of `email`. */
+export async function storeSignInCode(
+  email: string,
+  code: string,
+): Promise<void> {
   const salt = randomBytes(SALT_BYTES);
   const storedCode: StoredCode = {
     salt,
@@ -39,7 +45,6 @@ export async function issueSignInCode(email: string): Promise<string> {
     expiresAt: Timestamp.fromMillis(Date.now() + CODE_LIFETIME_MS),
   };
   await getHashedReference('signInCodes', email).set(storedCode);
-  return code;
 }
 
 /** The transaction enforces single use and the attempt limit under concurrent calls. */

@@ -4,17 +4,28 @@ import { createInputError } from '../defineCallable';
 import type { MailSender } from '../dependencies';
 import { buildSignInMail } from '../mail/signInMail';
 import { enforceRateLimit } from '../rateLimits';
-import { issueSignInCode } from '../signInCodes';
+import { generateSignInCode, storeSignInCode } from '../signInCodes';
+
+/** The limits that include `network` come first, so that its rejected calls do not count against `email`. */
+async function enforceCodeRateLimits(
+  email: string,
+  { network }: Caller,
+): Promise<void> {
+  const emailAndNetwork = network === null ? null : `${email}:${network}`;
+  await enforceRateLimit('codesPerNetwork', network);
+  await enforceRateLimit('codesPerEmailAndNetwork', emailAndNetwork);
+  await enforceRateLimit('dailyCodesPerEmailAndNetwork', emailAndNetwork);
+  await enforceRateLimit('codesPerEmail', email);
+  await enforceRateLimit('dailyCodesPerEmail', email);
+}
 
 export async function requestSignInCode(
   { email, language }: RequestOf<'requestSignInCode'>,
   caller: Caller,
   mailSender: MailSender,
 ): Promise<ResponseOf<'requestSignInCode'>> {
-  await enforceRateLimit('codesPerNetwork', caller.network);
-  await enforceRateLimit('codesPerEmail', email);
-  await enforceRateLimit('dailyCodesPerEmail', email);
-  const code = await issueSignInCode(email);
+  await enforceCodeRateLimits(email, caller);
+  const code = generateSignInCode();
   const result = await mailSender.sendMail(
     buildSignInMail(email, code, language),
   );
@@ -23,5 +34,7 @@ export async function requestSignInCode(
       reason: 'invalidEmail',
     });
   }
+  // Stored last, so that the previous code stays valid if sending fails.
+  await storeSignInCode(email, code);
   return {};
 }

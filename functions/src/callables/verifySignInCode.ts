@@ -5,12 +5,22 @@ import { createInputError } from '../defineCallable';
 import { enforceRateLimit } from '../rateLimits';
 import { redeemSignInCode } from '../signInCodes';
 
+/**
+ * A client can claim any address through the Auth API, so only a verified user is the account of
+ * `email`. An unverified user is deleted, because Auth allows one user per address.
+ */
 async function findOrCreateUserId(email: string): Promise<string> {
   const auth = getAuth();
   const { users } = await auth.getUsers([{ email }]);
-  const user =
-    users[0] ?? (await auth.createUser({ email, emailVerified: true }));
-  return user.uid;
+  const [existingUser] = users;
+  if (existingUser?.emailVerified) {
+    return existingUser.uid;
+  }
+  if (existingUser !== undefined) {
+    await auth.deleteUser(existingUser.uid);
+  }
+  const newUser = await auth.createUser({ email, emailVerified: true });
+  return newUser.uid;
 }
 
 export async function verifySignInCode(

@@ -1,4 +1,7 @@
+import { createUserWithEmailAndPassword } from 'firebase/auth';
 import { decodeJwt } from 'jose';
+import { createEmulatorClient } from '../../../../dev/cloud/emulatorClient';
+import { SINGLE_MAIL_ADDRESS_PREFIX } from '../../../../dev/cloud/inbox';
 import {
   getHashedPath,
   mergeDocument,
@@ -10,6 +13,7 @@ import {
 } from '../../../../tests/support/cloud/callables';
 import {
   createTestEmail,
+  getCloudAddress,
   readInbox,
   waitForSignInCode,
 } from '../../../../tests/support/cloud/emulators';
@@ -60,6 +64,18 @@ async function receiveTokenPayload() {
   return decodeJwt(result.customToken);
 }
 
+/** Resolves the uid. */
+async function createUnverifiedUser() {
+  const client = createEmulatorClient(getCloudAddress());
+  const { user } = await createUserWithEmailAndPassword(
+    client.auth,
+    email,
+    'password',
+  );
+  await client.close();
+  return user.uid;
+}
+
 const getWrongCode = code => (code === '000000' ? '000001' : '000000');
 
 describe('a sign-in code', () => {
@@ -74,6 +90,23 @@ describe('a sign-in code', () => {
     const secondToken = await receiveTokenPayload();
 
     expect(secondToken.uid).toBe(firstToken.uid);
+  });
+
+  test('does not sign in to an unverified user with its address', async () => {
+    const unverifiedUserId = await createUnverifiedUser();
+
+    const { uid } = await receiveTokenPayload();
+
+    expect(uid).not.toBe(unverifiedUserId);
+  });
+
+  test('stays valid if the next code cannot be sent', async () => {
+    email = SINGLE_MAIL_ADDRESS_PREFIX + email;
+    const code = await receiveCode();
+
+    expect((await requestCode()).error.status).toBe('INTERNAL');
+
+    expect(await attemptCode(code)).toBe('accepted');
   });
 
   test('is stored only as a salted hash', async () => {
@@ -174,6 +207,27 @@ describe('rate limits', () => {
     await exhaustRateLimit('dailyCodesPerEmail', email);
 
     expect((await requestCode()).error.status).toBe('RESOURCE_EXHAUSTED');
+  });
+
+  test('one network cannot exhaust the limit of an address', async () => {
+    for (let index = 0; index < 5; index += 1) {
+      await requestCode({ 'x-forwarded-for': '192.0.2.2' });
+    }
+
+    const response = await requestCode({ 'x-forwarded-for': '192.0.2.3' });
+
+    expect(response).toEqual({ result: {} });
+  });
+
+  test('an address has a daily limit for each network', async () => {
+    await exhaustRateLimit(
+      'dailyCodesPerEmailAndNetwork',
+      `${email}:192.0.2.2`,
+    );
+
+    const { error } = await requestCode({ 'x-forwarded-for': '192.0.2.2' });
+
+    expect(error.status).toBe('RESOURCE_EXHAUSTED');
   });
 
   test('a limit ends with its window', async () => {
