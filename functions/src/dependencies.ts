@@ -10,7 +10,7 @@ export interface Mail {
 export interface MailSender {
   /** Secret Manager secrets that `sendMail` reads. */
   secretNames?: string[];
-  /** Rejects if the SMTP server is unavailable. */
+  /** Rejects if the SMTP server is unavailable or refuses the mail for a reason other than `mail.to`. */
   sendMail(mail: Mail): Promise<'sent' | 'recipientRejected'>;
 }
 

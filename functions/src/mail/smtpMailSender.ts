@@ -13,10 +13,13 @@ export interface SmtpOptions {
   auth?: { user: string; pass: string };
 }
 
-/** The replies to RCPT TO that mean that the mailbox does not exist or its name is invalid. */
+/**
+ * Matches the enhanced status codes for a bad destination address (RFC 3463, RFC 7505).
+ * The reply code alone is ambiguous: 550 and 553 also report "relaying denied" or a bad sender.
+ */
 const recipientRejectionSchema = z.object({
   command: z.literal('RCPT TO'),
-  responseCode: z.literal([501, 550, 551, 553]),
+  response: z.string().regex(/^5\d\d[ -]5\.1\.(1|2|3|6|10)\b/),
 });
 
 export function createSmtpMailSender({

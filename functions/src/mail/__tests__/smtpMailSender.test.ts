@@ -20,10 +20,10 @@ async function startSmtpServer(handlers) {
   return { host: '127.0.0.1', port, from: 'sign-in@example.com' };
 }
 
-function startRejectingServer(responseCode) {
+function startRejectingServer(responseCode, message) {
   return startSmtpServer({
     onRcptTo: (_address, _session, callback) =>
-      callback(Object.assign(new Error('rejected'), { responseCode })),
+      callback(Object.assign(new Error(message), { responseCode })),
   });
 }
 
@@ -42,16 +42,27 @@ test('delivers the mail from the configured address', async () => {
   expect(source).toContain('To: owner@example.com');
 });
 
-test('reports a mailbox that does not exist', async () => {
-  const sender = createSmtpMailSender(await startRejectingServer(550));
+test.each([
+  [550, '5.1.1 User unknown'],
+  [553, '5.1.3 Bad recipient address syntax'],
+  [556, '5.1.10 Domain has a null MX'],
+])('reports a rejected recipient for %i %s', async (responseCode, message) => {
+  const options = await startRejectingServer(responseCode, message);
+  const sender = createSmtpMailSender(options);
 
   expect(await sender.sendMail(MAIL)).toBe('recipientRejected');
 });
 
-test('rejects on a temporary failure', async () => {
-  const sender = createSmtpMailSender(await startRejectingServer(451));
+test.each([
+  [451, '4.3.0 Temporary failure'],
+  [550, '5.7.1 Relaying denied'],
+  [550, 'Relay not permitted'],
+  [553, '5.1.8 Sender address rejected'],
+])('rejects with the reply %i %s', async (responseCode, message) => {
+  const options = await startRejectingServer(responseCode, message);
+  const sender = createSmtpMailSender(options);
 
-  await expect(sender.sendMail(MAIL)).rejects.toThrow('451');
+  await expect(sender.sendMail(MAIL)).rejects.toThrow(message);
 });
 
 test('does not send credentials without TLS', async () => {
