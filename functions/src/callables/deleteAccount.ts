@@ -1,6 +1,6 @@
 import type { ResponseOf } from '@unlatch/relay/contract';
 import { getAuth, type FirebaseAuthError } from 'firebase-admin/auth';
-import type { Query } from 'firebase-admin/firestore';
+import { FieldValue, type Query } from 'firebase-admin/firestore';
 import { requireRole, type Caller } from '../caller';
 import { getCollection } from '../documents';
 
@@ -14,6 +14,16 @@ async function deletePhone(phoneId: string): Promise<void> {
   await deleteMatchingDocuments(envelopes.where('to', '==', phoneId));
   await deleteMatchingDocuments(envelopes.where('from', '==', phoneId));
   await getCollection('phones').doc(phoneId).delete();
+}
+
+/** The records remain, because their `issuedAt` stops the replay of a receipt from before a refund. */
+async function anonymizePurchases(userId: string): Promise<void> {
+  const { docs } = await getCollection('purchases')
+    .where('ownerId', '==', userId)
+    .get();
+  await Promise.all(
+    docs.map(({ ref }) => ref.update({ ownerId: FieldValue.delete() })),
+  );
 }
 
 async function deleteUserIfPresent(userId: string): Promise<void> {
@@ -36,9 +46,7 @@ export async function deleteAccount(
     .get();
   await Promise.all([
     ...phones.docs.map(({ id }) => deletePhone(id)),
-    deleteMatchingDocuments(
-      getCollection('purchases').where('ownerId', '==', userId),
-    ),
+    anonymizePurchases(userId),
     getCollection('entitlements').doc(userId).delete(),
   ]);
   await deleteUserIfPresent(userId);

@@ -6,7 +6,8 @@ import { getCollection, getHashedReference } from '../documents';
 import { enforceRateLimit } from '../rateLimits';
 
 interface StoredPurchase {
-  ownerId: string;
+  /** Absent after the owner's account is deleted. */
+  ownerId?: string;
   expiresAt: number;
   issuedAt: number;
 }

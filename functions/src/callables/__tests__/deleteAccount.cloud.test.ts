@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import {
+  getHashedPath,
+  mergeDocument,
   readCollection,
   readDocument,
 } from '../../../../tests/support/cloud/adminFirestore';
 import {
   connectLinkedEndpoints,
+  createActiveReceipt,
   createTestEnvelope,
+  HOUR_MS,
   signInPhone,
 } from '../../../../tests/support/cloud/endpoints';
 import { waitUntil } from '../../../../tests/support/waitUntil';
@@ -45,4 +50,31 @@ test('the same address then signs in to a new account', async () => {
   await cloud.deleteAccount();
 
   expect((await signInPhone({ email })).userId).not.toBe(userId);
+});
+
+test('an active purchase then entitles a new account', async () => {
+  const receipt = createActiveReceipt();
+  const phone = await signInPhone();
+  await phone.cloud.syncEntitlement(receipt);
+
+  await phone.cloud.deleteAccount();
+
+  const { cloud } = await signInPhone();
+  expect((await cloud.syncEntitlement(receipt)).isActive).toBe(true);
+});
+
+test('a receipt from before a refund does not entitle a new account', async () => {
+  const purchaseId = randomUUID();
+  const receipt = createActiveReceipt(purchaseId);
+  const phone = await signInPhone();
+  await mergeDocument(getHashedPath('purchases', purchaseId), {
+    ownerId: phone.userId,
+    expiresAt: 0,
+    issuedAt: Date.now() + HOUR_MS,
+  });
+
+  await phone.cloud.deleteAccount();
+
+  const { cloud } = await signInPhone();
+  expect((await cloud.syncEntitlement(receipt)).isActive).toBe(false);
 });
