@@ -4,12 +4,12 @@ import { errorDetailsSchema, type ErrorDetails } from '../contract';
 export type RelayErrorCode =
   'unreachable' | 'refused' | 'rateLimited' | ErrorDetails['reason'];
 
-/** Maps the Firebase error codes that an immediate retry cannot fix. */
-const PERMANENT_ERROR_CODES: Record<string, RelayErrorCode> = {
-  'auth/custom-token-mismatch': 'refused',
-  'auth/invalid-custom-token': 'refused',
+/** An immediate retry can fix only `unreachable`. */
+const RELAY_CODE_BY_FIREBASE_CODE: Record<string, RelayErrorCode> = {
+  'auth/internal-error': 'unreachable',
+  'auth/network-request-failed': 'unreachable',
+  'auth/timeout': 'unreachable',
   'auth/too-many-requests': 'rateLimited',
-  'auth/user-disabled': 'refused',
   'functions/invalid-argument': 'refused',
   'functions/not-found': 'refused',
   'functions/permission-denied': 'refused',
@@ -25,6 +25,11 @@ const firebaseErrorSchema = z.object({
   details: errorDetailsSchema.optional().catch(undefined),
 });
 
+/** Auth derives codes from the server's message, as for a wrong `apiKey`, so its refusals cannot be listed. */
+function classifyUnlistedCode(firebaseCode: string): RelayErrorCode {
+  return firebaseCode.startsWith('auth/') ? 'refused' : 'unreachable';
+}
+
 /** Classifies a rejection of an Auth, Firestore or Functions call. */
 export function getRelayErrorCode(error: unknown): RelayErrorCode {
   const firebaseError = firebaseErrorSchema.safeParse(error).data;
@@ -33,7 +38,7 @@ export function getRelayErrorCode(error: unknown): RelayErrorCode {
   }
   return (
     firebaseError.details?.reason ??
-    PERMANENT_ERROR_CODES[firebaseError.code] ??
-    'unreachable'
+    RELAY_CODE_BY_FIREBASE_CODE[firebaseError.code] ??
+    classifyUnlistedCode(firebaseError.code)
   );
 }

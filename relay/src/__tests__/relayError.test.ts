@@ -4,6 +4,11 @@ test.each([
   [{ code: 'permission-denied' }, 'refused'],
   [{ code: 'unavailable' }, 'unreachable'],
   [{ code: 'auth/network-request-failed' }, 'unreachable'],
+  [{ code: 'auth/timeout' }, 'unreachable'],
+  [{ code: 'auth/internal-error' }, 'unreachable'],
+  [{ code: 'auth/too-many-requests' }, 'rateLimited'],
+  [{ code: 'auth/configuration-not-found' }, 'refused'],
+  [{ code: 'auth/api-key-not-valid.-please-pass-a-valid-api-key.' }, 'refused'],
   [{ code: 'functions/deadline-exceeded' }, 'unreachable'],
   [{ code: 'functions/resource-exhausted' }, 'rateLimited'],
   [
