@@ -181,7 +181,7 @@ export class FirestoreConnection {
   private scheduleReconnect(instance: Instance, delayMs: number): void {
     if (instance === this.instance) {
       instance.cancelReconnect ??= pollUntilReachable(
-        this.timing.clock,
+        this.timing,
         this.client.firestoreOrigin,
         delayMs,
         () => this.reconnect(),

@@ -9,6 +9,8 @@ export interface RelayTimeouts {
   stallTimeoutMs: number;
   /** Interval of the reachability probe while the relay is unreachable. */
   reconnectDelayMs: number;
+  /** Time for one reachability probe to get a response. */
+  probeTimeoutMs: number;
   /** Time for which a listener must be out of sync before it reports a lost connection. */
   offlineDelayMs: number;
   /** Delay before the next attempt after the relay refused one. */
@@ -31,6 +33,7 @@ export const DEFAULT_RELAY_TIMING: RelayTiming = {
     operationTimeoutMs: 10_000,
     stallTimeoutMs: DEFAULT_TIMEOUTS.attemptTimeoutMs,
     reconnectDelayMs: 2_000,
+    probeTimeoutMs: 10_000,
     offlineDelayMs: 5_000,
     refusalRetryDelayMs: 30_000,
     keepAliveIntervalMs: 60_000,
