@@ -23,7 +23,7 @@ import {
 } from './emulators';
 import { openCloudService } from './endpoints';
 
-export function waitForRelayStatus(store: AppStore, status: string) {
+function waitForRelayStatus(store: AppStore, status: string) {
   return waitUntil(() => store.getState().connections.relayStatus === status);
 }
 

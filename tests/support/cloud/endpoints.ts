@@ -102,7 +102,7 @@ export function connectCompanion({
   };
 }
 
-export function subscribePhone({ cloud, endpointId }) {
+function subscribePhone({ cloud, endpointId }) {
   const received = [];
   const connectionStates = [];
   cloud.subscribeToEnvelopes(endpointId, {
