@@ -33,6 +33,15 @@ describe('unlatch doctor', () => {
       `chown ${USER} /usr/local/lib/unlatch`,
       'sudo chown -R root /usr/local/lib/unlatch',
     ],
+    [
+      'chmod o+w /usr/local/lib/unlatch/unlatch.js',
+      'sudo chmod -R go-w /usr/local/lib/unlatch/unlatch.js',
+    ],
+    [
+      `chown ${USER} /usr/local/bin/node`,
+      'sudo chown -R root /usr/local/bin/node',
+    ],
+    [`chown ${USER} /usr/local/lib`, 'sudo chown root /usr/local/lib &&'],
   ])('fails with the fix after %s', async (faultCommand, expectedFix) => {
     await computer.runScript(faultCommand);
 

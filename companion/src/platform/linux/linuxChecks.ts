@@ -8,6 +8,7 @@ import {
 import { runPamChecks } from './pamChecks';
 
 const INPUT_DEVICE_DIRECTORY = '/dev/input';
+const NODE_PATHS = ['/usr/local/bin/node', '/usr/bin/node'];
 
 async function checkSystemdUnit(): Promise<DoctorCheck> {
   const isEnabled = await canRunProgram('systemctl', ['is-enabled', 'unlatch']);
@@ -53,7 +54,7 @@ function checkInputDevices(): DoctorCheck {
 export const runLinuxChecks: Platform['runDoctorChecks'] = async ({
   stateDirectory,
 }) => [
-  ...runFileChecks(stateDirectory, 'docs/linux.md'),
+  ...runFileChecks(stateDirectory, 'docs/linux.md', NODE_PATHS),
   ...runPamChecks('/etc/pam.d'),
   await checkSystemdUnit(),
   await checkLogind(),

@@ -6,9 +6,11 @@ import {
   createCheck,
   runFileChecks,
 } from '../posix/posixChecks';
+import { INSTALL_DIRECTORY } from '../posix/posixPaths';
 
 const GUIDE_PATH = 'docs/macos.md';
 const LAUNCHD_LABEL = 'app.unlatch.companion';
+const NODE_PATH = join(INSTALL_DIRECTORY, 'node');
 
 /** Each prompt has its own PAM file, and the owner may leave any of them unchanged. */
 const PAM_FILE_BY_PROMPT = {
@@ -53,7 +55,7 @@ async function checkLaunchdJob(): Promise<DoctorCheck> {
 export const runMacosChecks: Platform['runDoctorChecks'] = async ({
   stateDirectory,
 }) => [
-  ...runFileChecks(stateDirectory, GUIDE_PATH),
+  ...runFileChecks(stateDirectory, GUIDE_PATH, [NODE_PATH]),
   ...runPamChecks('/etc/pam.d'),
   await checkLaunchdJob(),
 ];

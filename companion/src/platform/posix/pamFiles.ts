@@ -12,18 +12,22 @@ function readPamRules(path: string, type: 'auth' | 'password'): string[] {
 }
 
 /** The first rule jumps over the second, so all three must be adjacent and in order. */
-export function hasUnlatchAuthRules(path: string): boolean {
+export function hasUnlatchAuthRules(
+  path: string,
+  modulePath = PAM_MODULE_PATH,
+): boolean {
   const rules = readPamRules(path, 'auth');
   return rules.some(
     (rule, index) =>
-      rule.includes(`${PAM_MODULE_PATH} request`) &&
+      rule.includes(`${modulePath} request`) &&
       rules[index + 1]?.includes('use_first_pass') &&
-      rules[index + 2]?.includes(`${PAM_MODULE_PATH} finish`),
+      rules[index + 2]?.includes(`${modulePath} finish`),
   );
 }
 
-export function hasUnlatchPasswordRule(path: string): boolean {
-  return readPamRules(path, 'password').some(rule =>
-    rule.includes(PAM_MODULE_PATH),
-  );
+export function hasUnlatchPasswordRule(
+  path: string,
+  modulePath = PAM_MODULE_PATH,
+): boolean {
+  return readPamRules(path, 'password').some(rule => rule.includes(modulePath));
 }

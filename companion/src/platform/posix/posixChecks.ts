@@ -1,4 +1,5 @@
 import { existsSync, statSync } from 'node:fs';
+import { dirname } from 'node:path';
 import type { DoctorCheck } from '../platform';
 import { runProgram } from '../subprocess';
 import {
@@ -7,6 +8,7 @@ import {
   hasAnyModeBit,
 } from './fileMode';
 import {
+  DAEMON_SCRIPT_PATH,
   HOTKEY_HELPER_PATH,
   INSTALL_DIRECTORY,
   PAM_MODULE_PATH,
@@ -68,9 +70,11 @@ function checkInstalledFiles(guidePath: string): DoctorCheck {
   );
 }
 
-function checkProgramPermissions(): DoctorCheck {
+function checkProgramPermissions(nodePaths: string[]): DoctorCheck {
   const writablePaths = [
     INSTALL_DIRECTORY,
+    DAEMON_SCRIPT_PATH,
+    ...nodePaths,
     ...NATIVE_PROGRAM_PATHS,
     PASSWORD_SERVICE_PATH,
   ].filter(path => isOpenToOtherUsers(path, GROUP_AND_OTHER_WRITE));
@@ -83,6 +87,30 @@ function checkProgramPermissions(): DoctorCheck {
       status: 'failed',
       detail: `Other users can change ${pathList}.`,
       fix: `sudo chown -R root ${pathList} && sudo chmod -R go-w ${pathList}`,
+    },
+  );
+}
+
+function listAncestors(path: string): string[] {
+  const parent = dirname(path);
+  return parent === path ? [] : [...listAncestors(parent), parent];
+}
+
+/** Write access to a directory is enough to replace everything below it. */
+function checkAncestorPermissions(nodePaths: string[]): DoctorCheck {
+  const ancestors = [INSTALL_DIRECTORY, ...nodePaths].flatMap(listAncestors);
+  const writablePaths = [...new Set(ancestors)].filter(path =>
+    isOpenToOtherUsers(path, GROUP_AND_OTHER_WRITE),
+  );
+  const pathList = writablePaths.join(' ');
+  return createCheck(
+    'Folder permissions',
+    writablePaths.length === 0,
+    'Only root can replace Unlatch and Node.js.',
+    {
+      status: 'failed',
+      detail: `Other users can replace programs in ${pathList}.`,
+      fix: `sudo chown root ${pathList} && sudo chmod go-w ${pathList}`,
     },
   );
 }
@@ -101,13 +129,16 @@ function checkStatePermissions(stateDirectory: string): DoctorCheck {
   );
 }
 
+/** `nodePaths` has each path at which the service looks for Node.js. */
 export function runFileChecks(
   stateDirectory: string,
   guidePath: string,
+  nodePaths: string[],
 ): DoctorCheck[] {
   return [
     checkInstalledFiles(guidePath),
-    checkProgramPermissions(),
+    checkProgramPermissions(nodePaths),
+    checkAncestorPermissions(nodePaths),
     checkStatePermissions(stateDirectory),
   ];
 }

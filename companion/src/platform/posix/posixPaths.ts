@@ -1,7 +1,12 @@
 import { join } from 'node:path';
 
-/** The files in companion/config name the same directory. */
-export const INSTALL_DIRECTORY = '/usr/local/lib/unlatch';
+/**
+ * The files in companion/config name the same directories. On an Intel Mac, Homebrew makes the user
+ * the owner of /usr/local/lib, so root must not run anything from there.
+ */
+export const INSTALL_DIRECTORY =
+  process.platform === 'darwin' ? '/Library/Unlatch' : '/usr/local/lib/unlatch';
+export const DAEMON_SCRIPT_PATH = join(INSTALL_DIRECTORY, 'unlatch.js');
 export const PAM_MODULE_PATH = join(INSTALL_DIRECTORY, 'pam_unlatch.so');
 export const PASSWORD_HELPER_PATH = join(INSTALL_DIRECTORY, 'verify-password');
 export const HOTKEY_HELPER_PATH = join(INSTALL_DIRECTORY, 'wait-for-hotkey');

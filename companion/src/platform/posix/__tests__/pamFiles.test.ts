@@ -5,6 +5,8 @@ import { registerCleanup } from '../../../../../tests/support/cleanup';
 import { hasUnlatchAuthRules, hasUnlatchPasswordRule } from '../pamFiles';
 
 const CONFIG_DIRECTORY = join(__dirname, '../../../../config');
+const LINUX_MODULE_PATH = '/usr/local/lib/unlatch/pam_unlatch.so';
+const MACOS_MODULE_PATH = '/Library/Unlatch/pam_unlatch.so';
 
 function writeEditedCopy(pattern, replacement) {
   const directory = mkdtempSync(join(tmpdir(), 'unlatch-'));
@@ -20,18 +22,20 @@ function writeEditedCopy(pattern, replacement) {
 
 describe('hasUnlatchAuthRules', () => {
   test.each([
-    'linux/arch.pam',
-    'linux/fedora.pam',
-    'macos/dialogs.pam',
-    'macos/sudo_local.pam',
-  ])('accepts %s', relativePath => {
-    expect(hasUnlatchAuthRules(join(CONFIG_DIRECTORY, relativePath))).toBe(
-      true,
-    );
+    ['linux/arch.pam', LINUX_MODULE_PATH],
+    ['linux/fedora.pam', LINUX_MODULE_PATH],
+    ['macos/dialogs.pam', MACOS_MODULE_PATH],
+    ['macos/sudo_local.pam', MACOS_MODULE_PATH],
+  ])('accepts %s', (relativePath, modulePath) => {
+    expect(
+      hasUnlatchAuthRules(join(CONFIG_DIRECTORY, relativePath), modulePath),
+    ).toBe(true);
   });
 
   test('accepts tabs as separators', () => {
-    expect(hasUnlatchAuthRules(writeEditedCopy(/ /g, '\t'))).toBe(true);
+    expect(
+      hasUnlatchAuthRules(writeEditedCopy(/ /g, '\t'), LINUX_MODULE_PATH),
+    ).toBe(true);
   });
 
   test('rejects a line that is commented out', () => {
@@ -56,7 +60,10 @@ test.each([
   ['macos/passwd.pam', true],
   ['macos/sudo_local.pam', false],
 ])('hasUnlatchPasswordRule of %s is %s', (relativePath, expected) => {
-  expect(hasUnlatchPasswordRule(join(CONFIG_DIRECTORY, relativePath))).toBe(
-    expected,
-  );
+  expect(
+    hasUnlatchPasswordRule(
+      join(CONFIG_DIRECTORY, relativePath),
+      MACOS_MODULE_PATH,
+    ),
+  ).toBe(expected);
 });
