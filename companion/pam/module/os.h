@@ -23,3 +23,6 @@ bool is_peer_root(int socket_fd);
 size_t read_process_arguments(char *buffer, size_t capacity);
 
 char **get_process_environment(void);
+
+/* False only if this process can read the password hash of `user` and the hash is not empty. */
+bool may_have_empty_password(const char *user);

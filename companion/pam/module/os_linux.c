@@ -1,9 +1,12 @@
 #include "os.h"
 
 #include <fcntl.h>
+#include <shadow.h>
 #include <string.h>
 #include <sys/socket.h>
 #include <unistd.h>
+
+#define SHADOW_BUFFER_BYTES 4096
 
 void wipe_memory(void *memory, size_t size) { explicit_bzero(memory, size); }
 
@@ -32,3 +35,13 @@ size_t read_process_arguments(char *buffer, size_t capacity) {
 }
 
 char **get_process_environment(void) { return environ; }
+
+bool may_have_empty_password(const char *user) {
+  char buffer[SHADOW_BUFFER_BYTES];
+  struct spwd entry;
+  struct spwd *account = NULL;
+  bool has_hash = getspnam_r(user, &entry, buffer, sizeof buffer, &account) == 0 &&
+                  account != NULL && account->sp_pwdp[0] != '\0';
+  wipe_memory(buffer, sizeof buffer);
+  return !has_hash;
+}

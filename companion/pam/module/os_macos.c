@@ -44,3 +44,9 @@ size_t read_process_arguments(char *buffer, size_t capacity) {
 }
 
 char **get_process_environment(void) { return *_NSGetEnviron(); }
+
+/* Open Directory does not expose password hashes. */
+bool may_have_empty_password(const char *user) {
+  (void)user;
+  return true;
+}

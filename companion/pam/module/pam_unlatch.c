@@ -1,5 +1,6 @@
 /* The PAM entry points. docs/linux.md explains the stack that they are designed for. */
 #include "daemon_socket.h"
+#include "os.h"
 #include "pam_handle.h"
 #include "service.h"
 #include "stored_password.h"
@@ -19,6 +20,19 @@
 #define FLAG_UNLOCK_ATTEMPTED "unlatch_unlock_attempted"
 #define FLAG_PASSWORD_SUPPLIED "unlatch_password_supplied"
 #define FLAG_PASSWORD_VERIFIED "unlatch_password_verified"
+#define FLAG_EMPTY_PASSWORD_FORWARDED "unlatch_empty_password_forwarded"
+
+/* The OS counts a wrong empty password towards a lockout, so it gets one only if it may be correct.
+ */
+static int handle_empty_password(pam_handle_t *pamh, enum unlock_result result) {
+  if (result == UNLOCK_UNAVAILABLE && !has_handle_flag(pamh, FLAG_EMPTY_PASSWORD_FORWARDED) &&
+      may_have_empty_password(get_string_item(pamh, PAM_USER))) {
+    set_handle_flag(pamh, FLAG_EMPTY_PASSWORD_FORWARDED, true);
+    return STATUS_NO_SUPPLIED_PASSWORD;
+  }
+  pam_set_item(pamh, PAM_AUTHTOK, NULL);
+  return STATUS_END_ATTEMPT;
+}
 
 static int request_approval(pam_handle_t *pamh, const struct service_policy *policy,
                             const char *command) {
@@ -33,10 +47,8 @@ static int request_approval(pam_handle_t *pamh, const struct service_policy *pol
   if (result == UNLOCK_PASSWORD_SUPPLIED) {
     return STATUS_VERIFY_SUPPLIED_PASSWORD;
   }
-  if (result == UNLOCK_NOT_APPROVED && policy->trigger == TRIGGER_EMPTY_PASSWORD) {
-    /* The OS would count the empty password towards an account lockout. */
-    pam_set_item(pamh, PAM_AUTHTOK, NULL);
-    return STATUS_END_ATTEMPT;
+  if (policy->trigger == TRIGGER_EMPTY_PASSWORD) {
+    return handle_empty_password(pamh, result);
   }
   return STATUS_NO_SUPPLIED_PASSWORD;
 }
@@ -76,11 +88,14 @@ static int run_request_line(pam_handle_t *pamh) {
 /* Repeats a verdict, because pam-auth-update allows the `request` line only one jump. */
 static int run_finish_line(pam_handle_t *pamh) {
   if (has_handle_flag(pamh, FLAG_PASSWORD_SUPPLIED)) {
-    /* The preceding line has rejected the password. Without the item, the next module prompts. */
+    /* The preceding line has rejected the password, or an earlier one, such as pam_faillock, has
+     * failed. */
+    if (report_rejected_password(pamh)) {
+      pam_error(pamh, "%s",
+                "Your password has changed. Type it now, then run \"sudo unlatch set-password\".");
+    }
+    /* Without the item, the next module prompts. */
     pam_set_item(pamh, PAM_AUTHTOK, NULL);
-    report_rejected_password(pamh);
-    pam_info(pamh, "%s",
-             "Your password has changed. Type it now, then run \"sudo unlatch set-password\".");
   }
   return has_handle_flag(pamh, FLAG_PASSWORD_VERIFIED) ? PAM_SUCCESS : PAM_AUTH_ERR;
 }

@@ -3,8 +3,13 @@
 #include <stdlib.h>
 #include <string.h>
 #include <sys/stat.h>
+#include <unistd.h>
 
-static const struct service_policy SUDO = {.kind = "sudo", .trigger = TRIGGER_IMMEDIATE};
+static const struct service_policy SUDO = {
+    .kind = "sudo",
+    .trigger = TRIGGER_IMMEDIATE,
+    .prints_info_to_stdout = true,
+};
 static const struct service_policy POLKIT = {.kind = "polkit", .trigger = TRIGGER_IMMEDIATE};
 static const struct service_policy CONSOLE_LOGIN = {
     .kind = "login",
@@ -75,7 +80,9 @@ const struct service_policy *find_service_policy(const char *service_name) {
   }
   for (size_t index = 0; index < sizeof SERVICES / sizeof SERVICES[0]; index++) {
     if (strcmp(service_name, SERVICES[index].name) == 0) {
-      return SERVICES[index].policy;
+      const struct service_policy *policy = SERVICES[index].policy;
+      /* sudo, polkit and login(1) run as root. Any other caller of their services is a locker. */
+      return policy->trigger == TRIGGER_IMMEDIATE && geteuid() != 0 ? &LOCK_SCREEN : policy;
     }
   }
   return NULL;

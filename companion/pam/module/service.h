@@ -21,6 +21,8 @@ struct service_policy {
   bool has_own_timeout;
   /* xscreensaver blocks on a message until a key is pressed, which would delay the unlock. */
   bool has_modal_messages;
+  /* Without a terminal, sudo writes PAM_TEXT_INFO into the standard output of its command. */
+  bool prints_info_to_stdout;
 };
 
 /* Returns NULL if `service_name` is not supported. */

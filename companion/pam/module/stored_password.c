@@ -6,12 +6,12 @@
 /* Allows for a password check and a write of the state file. */
 #define RESPONSE_TIMEOUT_MS 5000
 
-/* True if the daemon answers `ok`. `password` may be NULL. */
-static bool run_operation(const char *type, const char *user, const char *password) {
+/* Sends PAM_USER and PAM_AUTHTOK. True if the daemon answers `ok`. */
+static bool run_operation(const char *type, pam_handle_t *pamh) {
   struct frame request = {0};
   add_field(&request, "type", type);
-  add_field(&request, "user", user);
-  add_field(&request, "password", password);
+  add_field(&request, "user", get_string_item(pamh, PAM_USER));
+  add_field(&request, "password", get_string_item(pamh, PAM_AUTHTOK));
   int socket_fd = send_request(&request);
   wipe_memory(&request, sizeof request);
 
@@ -22,11 +22,8 @@ static bool run_operation(const char *type, const char *user, const char *passwo
   return is_ok;
 }
 
-void report_rejected_password(pam_handle_t *pamh) {
-  run_operation("passwordRejected", get_string_item(pamh, PAM_USER), NULL);
+bool report_rejected_password(pam_handle_t *pamh) {
+  return run_operation("passwordRejected", pamh);
 }
 
-bool update_stored_password(pam_handle_t *pamh) {
-  return run_operation("setPassword", get_string_item(pamh, PAM_USER),
-                       get_string_item(pamh, PAM_AUTHTOK));
-}
+bool update_stored_password(pam_handle_t *pamh) { return run_operation("setPassword", pamh); }

@@ -3,8 +3,8 @@
 
 #include "pam_handle.h"
 
-/* Disables the stored password, so that it is not tried again. */
-void report_rejected_password(pam_handle_t *pamh);
+/* True if the daemon has disabled PAM_AUTHTOK, which it does unless its own check accepts it. */
+bool report_rejected_password(pam_handle_t *pamh);
 
 /* Replaces the stored password with PAM_AUTHTOK, which the daemon verifies first. */
 bool update_stored_password(pam_handle_t *pamh);

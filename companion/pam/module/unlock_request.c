@@ -1,6 +1,7 @@
 #include "unlock_request.h"
 
 #include "daemon_socket.h"
+#include "environment.h"
 #include "os.h"
 #include "terminal.h"
 
@@ -15,24 +16,13 @@
 #define SHORT_RESULT_TIMEOUT_MS 30000
 
 #define MAX_PASSWORD_BYTES 1024
-#define SSH_VARIABLE_PREFIX "SSH_CONNECTION="
 #define TERMINAL_MESSAGE "Approve on your phone, or press Enter to type your password."
-
-/* Reads the environment directly because sudo interposes getenv(3) and hides this variable. */
-static const char *find_ssh_connection(void) {
-  size_t prefix_length = strlen(SSH_VARIABLE_PREFIX);
-  for (char **entry = get_process_environment(); entry != NULL && *entry != NULL; entry++) {
-    if (strncmp(*entry, SSH_VARIABLE_PREFIX, prefix_length) == 0) {
-      return *entry + prefix_length;
-    }
-  }
-  return "";
-}
 
 static void add_remote_host(pam_handle_t *pamh, struct frame *request) {
   const char *remote_host = get_string_item(pamh, PAM_RHOST);
   char client_address[64];
-  if (remote_host[0] == '\0' && sscanf(find_ssh_connection(), "%63s", client_address) == 1) {
+  if (remote_host[0] == '\0' &&
+      sscanf(get_environment_value("SSH_CONNECTION"), "%63s", client_address) == 1) {
     remote_host = client_address;
   }
   add_field(request, "remoteHost", remote_host);
@@ -51,7 +41,12 @@ static int send_authenticate_request(pam_handle_t *pamh, const char *kind, const
 /* Ignores PAM_SILENT, which sudo sets by default: the message replaces the password prompt. */
 static void show_message(pam_handle_t *pamh, const struct service_policy *policy,
                          const char *message) {
-  if (message != NULL && !policy->has_modal_messages) {
+  if (message == NULL || policy->has_modal_messages) {
+    return;
+  }
+  if (policy->prints_info_to_stdout) {
+    pam_error(pamh, "%s", message);
+  } else {
     pam_info(pamh, "%s", message);
   }
 }

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 /** The SSH_ASKPASS program: ssh passes a prompt as the argument and reads the response from stdout. */
 import { requestPassword } from './requestPassword';
-import { isHostKeyPrompt, parsePasswordPrompt } from './sshPrompt';
+import { parsePasswordPrompt, shouldEchoResponse } from './sshPrompt';
 import { openTerminal, type Terminal } from './terminal';
 
 async function getTextResponse(
@@ -17,7 +17,7 @@ async function getTextResponse(
     }
   }
   return (
-    terminal?.readLine(prompt, { isEchoed: isHostKeyPrompt(prompt) }) ?? null
+    terminal?.readLine(prompt, { isEchoed: shouldEchoResponse(prompt) }) ?? null
   );
 }
 

@@ -50,7 +50,13 @@ export async function requestPassword(
   let result: WaitResult = {};
   try {
     const user = userInfo().username;
-    client.sendRequest({ type: 'authenticate', kind: 'ssh', user, host });
+    client.sendRequest({
+      type: 'authenticate',
+      kind: 'ssh',
+      user,
+      host,
+      sshProcessId: process.ppid,
+    });
     const response = await client.readResponse(
       ['pending', 'result'],
       RESPONSE_GRACE_MS,

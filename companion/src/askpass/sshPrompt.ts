@@ -8,6 +8,8 @@ const PASSWORD_PROMPT_PATTERNS = [
 ];
 
 const HOST_KEY_PROMPT_PATTERN = /(\(yes\/no.*\)[?:]|^Please type 'yes'.*:) $/;
+/** Git also runs SSH_ASKPASS, for HTTPS remotes. */
+const GIT_USERNAME_PROMPT_PATTERN = /^Username for '.*': $/;
 
 /** Returns `user@host` if `prompt` asks for the account password of that target, and otherwise null. */
 export function parsePasswordPrompt(prompt: string): string | null {
@@ -15,7 +17,10 @@ export function parsePasswordPrompt(prompt: string): string | null {
   return matches.find(match => match !== null)?.[1] ?? null;
 }
 
-/** The answer to a host key prompt is not a secret, so the terminal echoes it. */
-export function isHostKeyPrompt(prompt: string): boolean {
-  return HOST_KEY_PROMPT_PATTERN.test(prompt);
+/** True if the response to `prompt` is not a secret. */
+export function shouldEchoResponse(prompt: string): boolean {
+  return (
+    HOST_KEY_PROMPT_PATTERN.test(prompt) ||
+    GIT_USERNAME_PROMPT_PATTERN.test(prompt)
+  );
 }

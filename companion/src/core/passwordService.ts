@@ -109,11 +109,17 @@ export class PasswordService {
     if (result.outcome !== 'approved') {
       return result;
     }
+    const isValid = await this.verifyStoredPassword(user, result.password);
+    return isValid ? result : { outcome: 'stalePassword' };
+  }
+
+  /** Returns whether the OS accepts the decrypted `password`, and disables it otherwise. */
+  async verifyStoredPassword(user: string, password: string): Promise<boolean> {
     const { platform } = this.context;
     const verifiedCredentials = this.listLoginCredentials(user);
-    const { isValid } = await platform.verifyPassword(user, result.password);
+    const { isValid } = await platform.verifyPassword(user, password);
     if (isValid) {
-      return result;
+      return true;
     }
     // A refusal takes seconds, in which `passwd` may have stored the new password.
     if (
@@ -121,7 +127,7 @@ export class PasswordService {
     ) {
       this.markPasswordStale(user);
     }
-    return { outcome: 'stalePassword' };
+    return false;
   }
 
   private listLoginCredentials(user: string) {

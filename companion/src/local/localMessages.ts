@@ -27,13 +27,17 @@ const unlockFields = {
   host: z.string().optional(),
   command: z.string().optional(),
   remoteHost: z.string().optional(),
+  sshProcessId: integerSchema.optional(),
 };
 
 /** docs/local-socket.md describes each message. */
 export const localRequestSchema = z.discriminatedUnion('type', [
   defineMessage('authenticate', unlockFields),
   defineMessage('test', unlockFields),
-  defineMessage('passwordRejected', { user: nameSchema }),
+  defineMessage('passwordRejected', {
+    user: nameSchema,
+    password: passwordSchema.optional(),
+  }),
   defineMessage('setPassword', { user: nameSchema, password: passwordSchema }),
   defineMessage('setSshPassword', {
     user: nameSchema,

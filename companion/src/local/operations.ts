@@ -37,6 +37,21 @@ function setSshPassword(
   };
 }
 
+/** PAM also fails a correct password, as during a lockout, so its report has the `password` to verify. */
+async function disableRejectedPassword(
+  { passwords }: Companion,
+  { user, password }: LocalRequestOf<'passwordRejected'>,
+): Promise<void> {
+  if (password === undefined) {
+    passwords.markPasswordStale(user);
+  } else if (await passwords.verifyStoredPassword(user, password)) {
+    throw new CompanionError(
+      'invalidInput',
+      'The password is correct, so it stays enabled.',
+    );
+  }
+}
+
 function sendUsers({ repository }: Companion, connection: LocalConnection) {
   for (const user of repository.listUsers()) {
     const isPasswordStale = repository
@@ -132,7 +147,7 @@ export async function runOperation(
       await services.waitForLocalListener();
       break;
     case 'passwordRejected':
-      passwords.markPasswordStale(request.user);
+      await disableRejectedPassword(companion, request);
       break;
     case 'setPassword':
       await passwords.setLoginPassword(request.user, request.password);

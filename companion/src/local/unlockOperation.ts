@@ -46,7 +46,7 @@ export function findDefaultSshHost(
 function getUnlockParameters(
   companion: Companion,
   caller: LocalCaller,
-  { type, kind, user, host, command, remoteHost }: UnlockRequest,
+  { type, kind, user, host, command, remoteHost, sshProcessId }: UnlockRequest,
 ): UnlockParameters {
   const isTest = type === 'test';
   const isCooldownExempt = isTest && caller.role !== 'user';
@@ -54,7 +54,13 @@ function getUnlockParameters(
     const defaultHost = isTest
       ? findDefaultSshHost(companion, user)
       : undefined;
-    return { kind, user, host: host ?? defaultHost, isCooldownExempt };
+    return {
+      kind,
+      user,
+      host: host ?? defaultHost,
+      sshProcessId,
+      isCooldownExempt,
+    };
   }
   return caller.role === 'user'
     ? { kind: 'lock', user }

@@ -3,6 +3,7 @@ import {
   changePasswordWithoutPam,
   NEW_PASSWORD,
   PASSWORD,
+  SOURCE_DIRECTORY,
   USER,
 } from '../support/installation';
 import { startPairedComputer } from '../support/pairedComputer';
@@ -82,6 +83,22 @@ test('no file or journal entry contains the password after an unlock', async () 
 
   expect(storedText).toContain('approved');
   expect(storedText).not.toContain(PASSWORD);
+});
+
+test('an approval during a pam_faillock lockout does not disable the stored password', async () => {
+  // pam_deny fails as `pam_faillock.so preauth` does for a locked account.
+  await computer.runScript(`
+    cp /etc/pam.d/common-auth /tmp/common-auth
+    echo 'auth required pam_deny.so' > /etc/pam.d/common-auth
+    cat ${SOURCE_DIRECTORY}/companion/config/linux/fedora.pam >> /etc/pam.d/common-auth
+  `);
+  const lockedSudo = computer.startScript('sudo id', USER);
+  await phone.approveNextRequest();
+  await lockedSudo.waitForExit();
+
+  await computer.runScript('cp /tmp/common-auth /etc/pam.d/common-auth');
+
+  await expectApprovalToUnlockSudo();
 });
 
 describe('after the OS has rejected the stored password', () => {

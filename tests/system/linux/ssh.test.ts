@@ -86,6 +86,20 @@ test('Enter cancels the request and leads to the password prompt', async () => {
   await expectUnlock(prompt);
 });
 
+test('the retry after a wrong stored password prompts in the terminal', async () => {
+  await computer.runScript(
+    `echo outdated | unlatch ssh set-password ${SSH_TARGET}`,
+    USER,
+  );
+  const prompt = await startSsh(computer);
+  await phone.approveNextRequest();
+
+  await prompt.typePassword();
+
+  await expectUnlock(prompt);
+  expect(phone.requestStates).toEqual(['approved']);
+});
+
 test('Ctrl+C cancels the request and ends ssh', async () => {
   const { prompt, request } = await startWaitingSsh();
 

@@ -78,8 +78,42 @@ describe('request fields', () => {
     });
 
     expect(daemon.requests).toMatchObject([
-      { command: 'sudo -u backup printf a=b\nc' },
+      { command: "sudo -u backup printf 'a=b\nc'" },
     ]);
+  });
+
+  test.each(["rm 'a b' c", "printf ''", "echo 'it'\\''s'"])(
+    'command keeps the argument boundaries of %s',
+    async commandLine => {
+      await runPamClient(computer, { service: 'sudo', commandLine });
+
+      expect(daemon.requests).toMatchObject([
+        { command: `sudo ${commandLine}` },
+      ]);
+    },
+  );
+
+  test.each(['-s', '-Hs id', '--shell', '--sh', '--user root -s', 'A=b -s'])(
+    'command names the shell of sudo %s',
+    async commandLine => {
+      await runPamClient(computer, {
+        service: 'sudo',
+        environment: 'SHELL=/tmp/x',
+        commandLine,
+      });
+
+      expect(daemon.requests).toMatchObject([
+        { command: `SHELL=/tmp/x sudo ${commandLine}` },
+      ]);
+    },
+  );
+
+  test('command ends with an ellipsis if a long argv[0] displaces arguments', async () => {
+    await computer.runScript(
+      `PAM_SERVICE=sudo PAM_USER=${USER} exec -a ${'x'.repeat(4188)} pam-client apt update --option`,
+    );
+
+    expect(daemon.requests).toMatchObject([{ command: 'sudo apt update…' }]);
   });
 
   test('an oversized command is truncated', async () => {
@@ -89,7 +123,7 @@ describe('request fields', () => {
     });
 
     expect(daemon.requests).toMatchObject([
-      { command: expect.stringMatching(/^sudo 1 2 3 [\d ]{4096,4200}$/) },
+      { command: expect.stringMatching(/^sudo 1 2 3 [\d ]{4096,4200}…$/) },
     ]);
   });
 
@@ -112,6 +146,12 @@ describe('no request is raised', () => {
 
   test('until the prompt of a locker is answered', async () => {
     await runPamClient(computer, { service: 'hyprlock', responses: [] });
+
+    expect(daemon.requests).toEqual([]);
+  });
+
+  test('until the prompt of an unprivileged login service is answered', async () => {
+    await runPamClient(computer, { service: 'login', caller: USER });
 
     expect(daemon.requests).toEqual([]);
   });
@@ -140,6 +180,8 @@ describe('no request is raised', () => {
     '-n id',
     '-HS id',
     '-u root -S id',
+    '--user root -S id',
+    '--user=root -S id',
     '-p "" -S id',
   ])('for sudo %s', async commandLine => {
     await runPamClient(computer, {

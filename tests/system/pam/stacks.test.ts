@@ -1,6 +1,7 @@
 /** Inserts each shipped set of PAM lines into a model of its distribution's stack. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { INSTALL_DIRECTORY } from '../../../companion/src/platform/posix/posixPaths';
 import { PASSWORD, REPOSITORY_DIRECTORY, USER } from '../support/installation';
 import { runPamClient } from '../support/pamClient';
 import { releaseResources } from '../support/resources';
@@ -16,6 +17,8 @@ import {
 /** pam_exec stands in for a keyring: it prints PAM_AUTHTOK after the shared stack has run. */
 const KEYRING_RULE =
   'auth optional pam_exec.so expose_authtok stdout /usr/bin/sed s/^/keyring=/';
+
+const STALE_RESULT = { ...DENIAL, outcome: 'stalePassword' };
 
 const daemon = new ScriptedDaemon();
 let computer;
@@ -77,10 +80,9 @@ function createArchStack() {
 function createMacosStack() {
   return `
     ${readShippedLines('macos/sudo_local.pam')}
-    auth required pam_opendirectory.so`.replaceAll(
-    'pam_opendirectory',
-    'pam_unix',
-  );
+    auth required pam_opendirectory.so`
+    .replaceAll('pam_opendirectory', 'pam_unix')
+    .replaceAll('/Library/Unlatch', INSTALL_DIRECTORY);
 }
 
 const LINUX_STACKS = [
@@ -88,6 +90,11 @@ const LINUX_STACKS = [
   ['Fedora', createFedoraStack],
   ['Arch', createArchStack],
 ];
+
+async function countFailures() {
+  const records = await computer.runScript(`faillock --user ${USER}`);
+  return records.match(/ V$/gm)?.length ?? 0;
+}
 
 function installStack(createStack) {
   beforeAll(async () => writePamFile('shared-auth', await createStack()));
@@ -114,7 +121,7 @@ describe.each([...LINUX_STACKS, ['macOS', createMacosStack]])(
       expect(result).toMatchObject({ statuses: ['success'], hashCount });
     });
 
-    test('passes an approved password to a later module', async () => {
+    test('passes an approved password to a module after the substack', async () => {
       daemon.setResponses(PENDING, APPROVAL);
 
       const { output } = await runPamClient(computer, {
@@ -177,6 +184,7 @@ describe.each([...LINUX_STACKS, ['macOS', createMacosStack]])(
       expect(daemon.requests).toContainEqual({
         type: 'passwordRejected',
         user: USER,
+        password: 'stale',
       });
       expect(statuses).toEqual(['success']);
     });
@@ -209,8 +217,63 @@ describe.each(LINUX_STACKS)(
       expect(await typePasswordAfterTenAttempts('')).toBe('success');
     });
 
+    test('does not count ten empty passwords while the stored one is stale', async () => {
+      daemon.setResponses(STALE_RESULT);
+
+      expect(await typePasswordAfterTenAttempts('')).toBe('success');
+    });
+
+    test('does not count an empty password while the daemon is hung', async () => {
+      daemon.setResponses();
+
+      await runPamClient(computer, { service: 'sddm', responses: [''] });
+
+      expect(await countFailures()).toBe(0);
+    });
+
+    test('counts only the first empty password of an unprivileged locker while the stored one is stale', async () => {
+      daemon.setResponses(STALE_RESULT);
+      await computer.runScript(
+        `install --owner=${USER} --mode=660 /dev/null /run/faillock/${USER}`,
+      );
+
+      await runPamClient(computer, {
+        service: 'swaylock',
+        caller: USER,
+        environment: 'ATTEMPT_COUNT=3',
+        responses: ['', '', ''],
+      });
+
+      expect(await countFailures()).toBe(1);
+    });
+
     test('still counts wrong passwords', async () => {
       expect(await typePasswordAfterTenAttempts('mistyped')).toBe('failure');
     });
   },
 );
+
+describe('an account whose password was deleted', () => {
+  installStack(createFedoraStack);
+  beforeAll(() => computer.runScript(`passwd --delete ${USER}`));
+  afterAll(() =>
+    computer.runScript(
+      `echo '${USER}:${PASSWORD}' | chpasswd --crypt-method SHA512`,
+    ),
+  );
+
+  test.each([
+    ['sddm', 'root'],
+    ['swaylock', USER],
+  ])('opens %s with the empty password', async (service, caller) => {
+    daemon.setResponses(STALE_RESULT);
+
+    const { statuses } = await runPamClient(computer, {
+      service,
+      caller,
+      responses: [''],
+    });
+
+    expect(statuses).toEqual(['success']);
+  });
+});

@@ -1,4 +1,5 @@
-import { isHostKeyPrompt, parsePasswordPrompt } from '../sshPrompt';
+import fc from 'fast-check';
+import { parsePasswordPrompt, shouldEchoResponse } from '../sshPrompt';
 
 const HOST_KEY_PROMPT = [
   "The authenticity of host 'server.test (127.0.0.1)' can't be established.",
@@ -36,17 +37,39 @@ describe('parsePasswordPrompt', () => {
   ])('returns null for %j', prompt => {
     expect(parsePasswordPrompt(prompt)).toBeNull();
   });
+
+  test("no text of a server selects another server's target", () => {
+    const fragments = fc.constantFrom(
+      'deploy@second.test',
+      "'s password: ",
+      'Password',
+      ' for ',
+      ': ',
+      ...'()@ \n',
+    );
+    fc.assert(
+      fc.property(fc.string({ unit: fragments, maxLength: 6 }), serverText => {
+        const target = parsePasswordPrompt(`(deploy@first.test) ${serverText}`);
+        expect([null, 'deploy@first.test']).toContain(target);
+      }),
+      { seed: 1, numRuns: 5000 },
+    );
+  });
 });
 
-describe('isHostKeyPrompt', () => {
-  test.each([HOST_KEY_PROMPT, "Please type 'yes', 'no' or the fingerprint: "])(
-    'is true for %j',
-    prompt => {
-      expect(isHostKeyPrompt(prompt)).toBe(true);
-    },
-  );
+describe('shouldEchoResponse', () => {
+  test.each([
+    HOST_KEY_PROMPT,
+    "Please type 'yes', 'no' or the fingerprint: ",
+    "Username for 'https://git.test': ",
+  ])('is true for %j', prompt => {
+    expect(shouldEchoResponse(prompt)).toBe(true);
+  });
 
-  test('is false for a passphrase prompt', () => {
-    expect(isHostKeyPrompt("Enter passphrase for key 'id': ")).toBe(false);
+  test.each([
+    "Enter passphrase for key 'id': ",
+    "Password for 'https://testuser@git.test': ",
+  ])('is false for %j', prompt => {
+    expect(shouldEchoResponse(prompt)).toBe(false);
   });
 });

@@ -7,6 +7,8 @@ export interface UnlockParameters extends CredentialQuery {
   user: string;
   command?: string;
   remoteHost?: string;
+  /** The ssh process that shows the prompt. It raises one unlock for each host. */
+  sshProcessId?: number;
   /** True for a request that the owner started explicitly; the cooldown after Deny does not apply. */
   isCooldownExempt?: boolean;
 }

@@ -10,6 +10,7 @@ import { FloodGuard } from './floodGuard';
 import type { OutcomeCache } from './outcomeCache';
 import { PendingUnlock, type UnlockParameters } from './pendingUnlock';
 import { PhoneRequest } from './phoneRequest';
+import { SshRetryDetector } from './sshRetryDetector';
 
 export interface UnlockHandle {
   /** False if no phone was asked; `result` is then already resolved. */
@@ -30,6 +31,7 @@ export class UnlockCoordinator {
   private readonly unlocks = new Set<PendingUnlock>();
   private readonly requestsById = new Map<string, PhoneRequest>();
   private readonly floodGuard: FloodGuard;
+  private readonly sshRetryDetector: SshRetryDetector;
   private readonly cancellationWatcher: CancellationWatcher;
 
   constructor(
@@ -39,6 +41,7 @@ export class UnlockCoordinator {
     private readonly listTransports: (pairing: Pairing) => Transport[],
   ) {
     this.floodGuard = new FloodGuard(context);
+    this.sshRetryDetector = new SshRetryDetector(context.clock);
     this.cancellationWatcher = new CancellationWatcher(context.platform, () =>
       this.cancelAllUnlocks(),
     );
@@ -84,6 +87,7 @@ export class UnlockCoordinator {
       this.endUnlock(unlock, { outcome: 'expired' }),
     );
     this.context.logger.logEvent('unlockRequested', getLogFields(parameters));
+    this.sshRetryDetector.recordUnlock(parameters);
     this.cancellationWatcher.setActive(true);
     this.context.events.emit('unlockStart');
     const cancel = () => this.endUnlock(unlock, { outcome: 'cancelled' });
@@ -155,7 +159,8 @@ export class UnlockCoordinator {
     pairings: Pairing[],
   ): UnlockFailure | null {
     if (pairings.some(pairing => findUsableCredential(pairing, parameters))) {
-      return this.floodGuard.isRateLimited(parameters, this.unlocks)
+      return this.floodGuard.isRateLimited(parameters, this.unlocks) ||
+        this.sshRetryDetector.isRetry(parameters)
         ? 'rateLimited'
         : null;
     }

@@ -108,6 +108,25 @@ describe('login password', () => {
     );
   });
 
+  test.each([
+    ['keeps a correct', 'current', false],
+    ['disables a wrong', 'outdated', true],
+  ])(
+    'passwordRejected %s password',
+    async (_description, password, expectedIsStale) => {
+      daemon.changeAccountPassword('current');
+      const report = {
+        type: 'passwordRejected',
+        user: 'testuser',
+        password,
+      };
+      await Promise.allSettled([
+        sendLocalRequest(daemon, SYSTEM, report).readResponse(['ok']),
+      ]);
+      expect(daemon.getState().phones[0].isPasswordStale).toBe(expectedIsStale);
+    },
+  );
+
   test("an unprivileged caller's request is always a plain lock screen request", async () => {
     sendLocalRequest(daemon, UNPRIVILEGED, {
       ...AUTHENTICATE,
