@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import NativeBilling, {
   type StoreOffer,
   type StorePurchase,

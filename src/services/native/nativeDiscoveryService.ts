@@ -8,7 +8,7 @@ import {
 } from '@unlatch/protocol';
 import ipaddr from 'ipaddr.js';
 import Zeroconf, { type Service } from 'react-native-zeroconf';
-import { z } from 'zod';
+import * as z from 'zod';
 import type {
   DiscoveredCompanion,
   DiscoveryService,

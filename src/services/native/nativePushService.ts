@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import NativePush from '../../modules/NativePush';
 import type { PushService } from '../pushService';
 import { createEventSource } from './nativeEvents';
