@@ -5,6 +5,7 @@ import { waitUntil } from '../../support/waitUntil';
 import { parseInteractiveLogon } from './support/interactiveLogon';
 import { setUpPairedMachine, waitForConnection } from './support/pairedMachine';
 import { ProviderHost, showPromptWithTile } from './support/providerHost';
+import { FRAMING_FUZZER_PATH } from './support/windowsBuild';
 import { USER, USER_SID } from './support/wineMachine';
 
 const context = setUpPairedMachine();
@@ -188,5 +189,13 @@ describe('unlatch doctor', () => {
     const { output } = await companion.runCli('doctor');
 
     expect(output).toContain('[FAIL] Sign-in tile');
+  });
+});
+
+describe('ReadFrame', () => {
+  it('returns the payload of a random stream unless it is oversized or truncated', async () => {
+    const output = await context.machine.runWindowsProgram(FRAMING_FUZZER_PATH);
+
+    expect(output).toContain('mismatch_count=0');
   });
 });

@@ -95,3 +95,27 @@ describe('daemon killed during an unlock', () => {
     expect((await unlockAfterReconnect(pairedPhone)).password).toBe(PASSWORD);
   });
 });
+
+describe('daemon killed between receiving unpair and saving it', () => {
+  let stateBeforeUnpair;
+  let unpairEnvelope;
+
+  beforeEach(() => {
+    stateBeforeUnpair = structuredClone(computer.store.getState());
+    unpairEnvelope = pairedPhone.createEnvelope({ type: 'unpair' });
+    jest.spyOn(computer.store, 'saveState').mockImplementationOnce(() => {
+      throw new Error('killed before the write');
+    });
+    computer.connectPhone(pairedPhone).link.sendFrame(unpairEnvelope);
+    computer.restartAfterKill();
+  });
+
+  test('the stored state is unchanged', () => {
+    expect(computer.store.getState()).toEqual(stateBeforeUnpair);
+  });
+
+  test('a redelivery of the envelope deletes the pairing', () => {
+    computer.connectPhone(pairedPhone).link.sendFrame(unpairEnvelope);
+    expect(computer.getPairings()).toEqual([]);
+  });
+});

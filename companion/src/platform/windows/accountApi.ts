@@ -26,7 +26,7 @@ function runHelper(helperArguments: string[], input?: string): Promise<string> {
   return runProgram(helperPath, helperArguments, input);
 }
 
-function parseLocalAccount(line: string): LocalAccount {
+export function parseLocalAccount(line: string): LocalAccount {
   const [name = '', onlineIdentity] = line.split('\t');
   return { name, onlineIdentity };
 }
