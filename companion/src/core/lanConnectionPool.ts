@@ -6,7 +6,7 @@ import {
 } from './lanConnection';
 
 export const MAX_ANONYMOUS_CONNECTION_COUNT = 128;
-export const MAX_ANONYMOUS_CONNECTIONS_PER_ADDRESS = 32;
+const MAX_ANONYMOUS_CONNECTIONS_PER_ADDRESS = 32;
 export const MAX_CONNECTIONS_PER_PHONE = 8;
 
 /** `connections` is ordered from oldest to newest. */
