@@ -43,7 +43,8 @@ const defaultIgnorePatterns = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first screen test also transpiles the modules that React Native loads lazily.
+  testTimeout: 120_000,
   // The system tests wait for six 60 s expiries concurrently.
   maxConcurrency: 6,
   projects: [
