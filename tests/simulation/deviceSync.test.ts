@@ -147,3 +147,14 @@ test('a lost unpair is sent again', async () => {
 
   expect(computer.storedState.pairings).toEqual([]);
 });
+
+test('an unpair during which the daemon crashes is sent again', async () => {
+  const { clock, computer, phone } = await startPairedSimulation();
+  computer.companion.pairing.removePairing = () => computer.leaveLocalNetwork();
+  await phone.performAction(unpairDevice(phone.device.id));
+
+  computer.startDaemon();
+  await clock.advanceTime(2 * STATUS_INTERVAL_MS);
+
+  expect(computer.storedState.pairings).toEqual([]);
+});

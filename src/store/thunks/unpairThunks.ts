@@ -84,26 +84,29 @@ async function sendUnpairOverLan(
   try {
     // `unpair` has no response. A companion that has applied it closes the connection at once;
     // one that stays silent on every attempt does not know this phone.
+    let isClosedByPeer = false;
     for (
-      let attemptIndex = 0;
-      attemptIndex < UNPAIR_ATTEMPT_COUNT;
-      attemptIndex += 1
+      let attemptCount = 0;
+      attemptCount < UNPAIR_ATTEMPT_COUNT && !isClosedByPeer;
+      attemptCount += 1
     ) {
       const { connection } = await transport.connect();
       await connection.sendEnvelope(envelope);
-      if (
-        await waitWithTimeout(
+      isClosedByPeer =
+        (await waitWithTimeout(
           services.clock,
-          checkSuccess(connection.waitForClose()),
+          connection.waitForClose(),
           services.timeouts.attemptTimeoutMs,
-        )
-      ) {
-        break;
-      }
+        )) !== null;
       disconnect();
     }
     // `stopApp` also closes the connection, and removes the subscription.
-    return subscriptions.has(disconnect);
+    if (!subscriptions.has(disconnect)) {
+      return false;
+    }
+    // A crash closes it too. This send then fails, or reaches the restarted companion.
+    await transport.sendEnvelope(envelope);
+    return true;
   } catch {
     return false;
   } finally {
